@@ -1,0 +1,51 @@
+import * as z from 'zod';
+
+import { LIMITS } from '../limits';
+import { refusing, type Problem } from '../problems';
+import { fold, uniqueByFolding } from '../text';
+import { idSchema, textProblem, timeSchema, trimmedText, yearSchema } from './common';
+
+export const filterSchema = z.discriminatedUnion('mode', [
+  z.object({ mode: z.literal('all') }),
+  z.object({ mode: z.literal('board'), boardId: idSchema }),
+  z.object({ mode: z.literal('year'), year: yearSchema }),
+  z.object({ mode: z.literal('boardYear'), boardId: idSchema, year: yearSchema }),
+  z.object({ mode: z.literal('words'), wordFilterId: idSchema }),
+]);
+
+export type Filter = z.infer<typeof filterSchema>;
+export type FilterMode = Filter['mode'];
+
+export const ALL_QUESTIONS: Filter = { mode: 'all' };
+
+export function termProblem(term: string): Problem | null {
+  // Accents alone fold to nothing, which would match every question.
+  return textProblem(term, LIMITS.term) ?? (fold(term) === '' ? { code: 'invalid_text' } : null);
+}
+
+function termCountProblem({ length }: string[]): Problem | null {
+  const { max } = LIMITS.termsPerFilter;
+  if (length === 0) return { code: 'no_terms' };
+  return length > max ? { code: 'too_many_terms', max, excess: length - max } : null;
+}
+
+export const termsSchema = z
+  .array(z.string().trim().superRefine(refusing(termProblem)))
+  .transform(uniqueByFolding)
+  .superRefine(refusing(termCountProblem));
+
+export const wordFilterInputSchema = z.object({
+  name: trimmedText(LIMITS.wordFilterName),
+  terms: termsSchema,
+});
+
+export const wordFilterSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  terms: z.array(z.string()),
+  createdAt: timeSchema,
+  updatedAt: timeSchema,
+});
+
+export type WordFilterInput = z.infer<typeof wordFilterInputSchema>;
+export type WordFilter = z.infer<typeof wordFilterSchema>;

@@ -1,0 +1,40 @@
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+export function collapseSpaces(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Drops case and accents but keeps every space, so that pieces can be folded one by one. */
+export function foldLetters(text: string): string {
+  // Lower-casing picks a sigma by its place in the word, which a piece does not know.
+  return text.normalize('NFKD').toLowerCase().replace(/\p{M}/gu, '').replaceAll('ς', 'σ');
+}
+
+/** The form in which two texts are compared: `ÁGUA` equals `agua`, and `CO₂` equals `co2`. */
+export function fold(text: string): string {
+  return collapseSpaces(foldLetters(text));
+}
+
+/** Keeps the first spelling of each text that folds alike. */
+export function uniqueByFolding(texts: readonly string[]): string[] {
+  const firstSpellings = new Map<string, string>();
+  for (const text of texts) {
+    const folded = fold(text);
+    if (!firstSpellings.has(folded)) firstSpellings.set(folded, text);
+  }
+  return [...firstSpellings.values()];
+}
+
+// With the `u` flag a whole pair is one code point, so this range meets only stray halves.
+const HALF_SURROGATES = /[\ud800-\udfff]/gu;
+
+export function dropHalfSurrogates(text: string): string {
+  return text.replace(HALF_SURROGATES, '');
+}
+
+/** PostgreSQL refuses NUL, and both databases would alter half a surrogate pair. */
+export function isStorable(text: string): boolean {
+  return !text.includes('\0') && dropHalfSurrogates(text) === text;
+}

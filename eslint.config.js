@@ -1,0 +1,59 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import prettier from 'eslint-config-prettier';
+import typescript from 'typescript-eslint';
+
+const SOURCE = ['app/src/**/*.{ts,tsx}', 'core/src/**/*.ts', 'server/src/**/*.ts'];
+const APP_TESTS = 'app/src/__tests__/**';
+
+/** Keeps a workspace's source from importing the others, by package name or by path. */
+function keepApart(workspace, others) {
+  const group = others.flatMap((other) => [`@exams/${other}`, `**/${other}/src/**`]);
+  return {
+    files: [`${workspace}/src/**`],
+    ignores: [APP_TESTS],
+    rules: { 'no-restricted-imports': ['error', { patterns: [{ group }] }] },
+  };
+}
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', 'data', 'test-results', 'playwright-report']),
+  expo,
+  {
+    // TypeScript and the bundlers resolve imports; doing it again here triples the run.
+    rules: {
+      'import/no-unresolved': 'off',
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: SOURCE,
+    ignores: [APP_TESTS],
+    languageOptions: { parserOptions: { projectService: true } },
+    plugins: { '@typescript-eslint': typescript.plugin },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-unsafe-argument': 'error',
+      '@typescript-eslint/no-unsafe-assignment': 'error',
+      '@typescript-eslint/no-unsafe-member-access': 'error',
+      '@typescript-eslint/no-unsafe-return': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  {
+    files: ['core/**', 'server/**', 'e2e/**', 'bench/**', 'scripts/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+  keepApart('app', ['server']),
+  keepApart('server', ['app']),
+  keepApart('core', ['app', 'server']),
+  prettier,
+);

@@ -1,0 +1,51 @@
+/** An `I.` or `II -` item. `V.` and `X.` may be a genus (V. cholerae), so they need company. */
+const SURE_ITEM = /^(?:(?:I{1,3}|IV|VI{1,3}|IX) ?(?:[.)](?: |$)|[-–—])|• |\( ?\) )/;
+
+/** Markers that also occur inside sentences: they start items only where several lines do. */
+const LIKELY_ITEMS = [
+  /^[IVX]+ ?[-–—.)] ?/,
+  /^\d{1,2} ?[-–.)] /,
+  /^[a-eA-E]\) /,
+  /^[-–—―*] /,
+  /^\((?:[ivx]+|[IVX]+|[a-e]|\d{1,2})\) /,
+];
+const BRACKETED_MARKER_IN_LINE = / \((?:[ivx]+|[IVX]+|[a-e])\)/;
+
+const SENTENCE_END = /(?:[.:?!…][)\]"”’»]*|\(adaptado\))$/i;
+const CITATION_START = /^\(?(?:Fonte:|Disponível em|Adaptado de)/;
+/** A capital that a name would not explain. */
+const SENTENCE_START =
+  /^(?:[OA]s?|N[oa]s?|Uma?|Em|Com|Para|Sobre|Segundo|[EN]e?ss[ea]s?|Qual|Assinale|\p{Lu}\p{Ll}+[ae]ndo) \p{Ll}/u;
+
+/** The end of one line and the start of the next, where a stop or a colon ends no sentence. */
+const FALSE_ENDS: [end: RegExp, start: RegExp][] = [
+  [/(?:^|[ (])(?:\p{Lu}|spp?|al|ex|etc|var)\.$/u, /^\p{Ll}{2}/u],
+  [/(?:^|[ (])(?:pp?|v|n|ed|vol|fig|art|al)\.$/i, /^\(?\d/],
+  [/(?:Disponível|Acesso|Acessado) em:$/, /^/],
+];
+
+function isEquation(line: string): boolean {
+  return /->|[→⇄⇌↔]/.test(line) && !/\p{Ll}{5}/u.test(line);
+}
+
+/** Judges which line breaks of a paragraph were meant, and which only wrapped a sentence. */
+export function breakJudge(lines: string[]): (line: string, next: string) => boolean {
+  const width = lines.reduce((widest, line) => Math.max(widest, line.length), 0);
+  const itemsRunOn = lines.some((line) => BRACKETED_MARKER_IN_LINE.test(line));
+  const markers = LIKELY_ITEMS.filter(
+    (marker) => lines.filter((line) => marker.test(line)).length > 1,
+  );
+  const startsItem = (line: string) =>
+    SURE_ITEM.test(line) ||
+    (markers.some((marker) => marker.test(line)) && !(itemsRunOn && line.startsWith('(')));
+
+  return (line, next) => {
+    if (startsItem(next) || isEquation(line) || isEquation(next)) return true;
+    const ending = line.slice(-20);
+    if (SENTENCE_END.test(ending)) {
+      return !FALSE_ENDS.some(([end, start]) => end.test(ending) && start.test(next));
+    }
+    const isTitle = line.length < 0.7 * width && !/(?:,| \p{Ll}{1,3})$/u.test(ending);
+    return CITATION_START.test(next) || (isTitle && SENTENCE_START.test(next));
+  };
+}

@@ -1,0 +1,65 @@
+export type IsWrittenWithHyphen = (word: string) => boolean;
+
+/** Longer than any word; looking no further keeps the cost of a line break fixed. */
+const REACH = 60;
+
+/** Each pair of words that the text joins with a hyphen, in lower case. */
+export function hyphenatedWordsOf(text: string): Set<string> {
+  const pairs = text.toLowerCase().matchAll(/(?<!\p{L})(\p{L}+-)(?=(\p{L}+))/gu);
+  return new Set(Array.from(pairs, ([, head, tail]) => `${head}${tail}`));
+}
+
+// Nouns end in -ase, -ese and -ose too (lacta-se, mito-se), so the present tense needs a list.
+const PRESENT_TENSE =
+  'acredita|admite|afirma|apresenta|aplica|associa|baseia|chama|classifica|considera|constata|' +
+  'define|denomina|desenvolve|destaca|deve|divide|encontra|entende|espera|estima|forma|inicia|' +
+  'liga|nota|observa|origina|percebe|pode|recomenda|refere|relaciona|sabe|torna|trata|usa';
+const VERB_BEFORE_SE = new RegExp(
+  `(?:^(?:${PRESENT_TENSE})|[aeéê]m|[aei]r|[oei]u|ndo|ui|z|iza|ifica|ava)$`,
+);
+
+const COMPOUNDS = [
+  /[áêíô]-l[oa]s?$/, // classificá-lo
+  /[áéíóúâêô](?:[^aeiou]+[aeiou]+){3}/, // células-tronco: no word is stressed that far back
+  /^(?:pré|pós|recém)-(?!vi[ao]|dio|tum)/,
+  /^(?:anti-i|semi-i|micro-o|auto-o|contra-a|intra-a)/,
+  /[^cln]-h/, // sobre-humano: no syllable starts with h
+];
+
+function isCompound(head: string, tail: string): boolean {
+  if (tail === 'se') return VERB_BEFORE_SE.test(head);
+  return COMPOUNDS.some((shape) => shape.test(`${head}-${tail}`));
+}
+
+/** False for `SARS-CoV`, `RNA-polimerase`, `β-caroteno` and `COVID-19`. */
+function looksLikeSyllables(head: string, tail: string): boolean {
+  const word = head + tail;
+  const isOneCase = /^\p{Lu}?\p{Ll}+$|^\p{Lu}{8,}$/u.test(word);
+  return isOneCase && head.length > 1 && /[aeiouy]/i.test(head.normalize('NFD'));
+}
+
+/** `line` as it must end for `next` to follow at once, or null if no word is split between them. */
+export function mendSplitWord(
+  line: string,
+  next: string,
+  isWrittenWithHyphen: IsWrittenWithHyphen,
+): string | null {
+  if (!line.endsWith('-')) return null;
+  const before = line.slice(-REACH, -1).split(' ').at(-1) ?? '';
+  const head = /[\p{L}\p{N}]+$/u.exec(before)?.[0];
+  if (!head) return null;
+  // Portuguese typesetters repeat a real hyphen at the start of the next line.
+  if (/^-\p{L}/u.test(next)) return line.slice(0, -1);
+
+  const [, tail, tailHyphen] = /^([\p{L}\p{N}]+)(-[\p{L}\p{N}])?/u.exec(next.slice(0, REACH)) ?? [];
+  // "micro- e macronutrientes"
+  if (!tail || /^(?:e|ou) /.test(next)) return null;
+
+  const keepsHyphen =
+    tailHyphen !== undefined ||
+    /-|:\/\/|www\./.test(before) ||
+    !looksLikeSyllables(head, tail) ||
+    isCompound(head.toLowerCase(), tail.toLowerCase()) ||
+    isWrittenWithHyphen(`${head}-${tail}`);
+  return keepsHyphen ? line : line.slice(0, -1);
+}

@@ -1,0 +1,43 @@
+function alphabet(plain: string, shifted: string): Map<string, string> {
+  const pairs = Array.from(plain, (letter, index) => [letter, shifted.charAt(index)] as const);
+  return new Map([...pairs, ...Array.from(shifted, (letter) => [letter, letter] as const)]);
+}
+
+const RAISED = alphabet(
+  '0123456789+-−–=()abcdefghijklmnoprstuvwxyzABDEGHIJKLMNOPRTUVWβγδ',
+  '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁻⁻⁼⁽⁾ᵃᵇᶜᵈᵉᶠᵍʰⁱʲᵏˡᵐⁿᵒᵖʳˢᵗᵘᵛʷˣʸᶻᴬᴮᴰᴱᴳᴴᴵᴶᴷᴸᴹᴺᴼᴾᴿᵀᵁⱽᵂᵝᵞᵟ',
+);
+const LOWERED = alphabet(
+  '0123456789+-−–=()aehijklmnoprstuvxβγ',
+  '₀₁₂₃₄₅₆₇₈₉₊₋₋₋₌₍₎ₐₑₕᵢⱼₖₗₘₙₒₚᵣₛₜᵤᵥₓᵦᵧ',
+);
+const ALREADY_RAISED = /^[°ºª®™*'′]+$/;
+
+/** Unicode lacks some shifted letters; those keep a mark, as in `K_d` and `e^(0,5t)`. */
+function shift(text: string, letters: Map<string, string>, mark: string): string {
+  return text.replace(/\S(?:.*\S)?/s, (content) => {
+    if (ALREADY_RAISED.test(content)) return content;
+    const shifted = Array.from(content, (letter) => letters.get(letter));
+    if (!shifted.includes(undefined)) return shifted.join('');
+    return shifted.length === 1 ? `${mark}${content}` : `${mark}(${content})`;
+  });
+}
+
+export function superscript(text: string): string {
+  return shift(text, RAISED, '^');
+}
+
+export function subscript(text: string): string {
+  return shift(text, LOWERED, '_');
+}
+
+// Only a whole number: where `2^3n` or `10^2,5` ends is for the reader to say.
+const EXPONENT = /(?<=[\p{L}\d)])\^(?:\{([-−⁻+]?\d+)\}|([-−⁻+]?\d+)(?![\p{L}\d+^]|[.,]\d))/gu;
+
+/** `10^-12` becomes `10⁻¹²`. */
+export function raiseExponents(text: string): string {
+  if (!text.includes('^')) return text;
+  return text.replace(EXPONENT, (_, braced?: string, bare?: string) =>
+    superscript(braced ?? bare ?? ''),
+  );
+}

@@ -1,0 +1,165 @@
+import type {
+  AttemptSource,
+  AttemptType,
+  BoardRequest,
+  Message,
+  MessageCategory,
+} from '@exams/core';
+import type { Generated, GeneratedAlways, Kysely } from 'kysely';
+
+/** Whole numbers and ISO 8601 text are the flags and times that both databases treat alike. */
+export type Flag = 0 | 1;
+type Time = string;
+
+export const OPTION_COLUMNS = {
+  A: 'option_a',
+  B: 'option_b',
+  C: 'option_c',
+  D: 'option_d',
+  E: 'option_e',
+} as const;
+
+export type OptionLetter = keyof typeof OPTION_COLUMNS;
+export type OptionColumn = (typeof OPTION_COLUMNS)[OptionLetter];
+
+interface Numbered {
+  id: GeneratedAlways<number>;
+}
+
+interface Dated {
+  created_at: Generated<Time>;
+}
+
+/** A row of one account. The API knows it by `uuid`, so ids reveal nothing of other accounts. */
+interface Owned extends Numbered {
+  uuid: string;
+  user_id: number;
+}
+
+export interface BoardsTable extends Numbered, Dated {
+  acronym: string;
+  name: string;
+  active: Generated<Flag>;
+  sample: Generated<Flag>;
+}
+
+export interface QuestionsTable extends Numbered, Dated, Record<OptionColumn, string | null> {
+  /** Changes with every edit, so that a reload reads only the rows that changed. */
+  revision: GeneratedAlways<number>;
+  board_id: number;
+  year: number;
+  exam_name: Generated<string>;
+  area: string;
+  statement: string;
+  correct_letter: string;
+  /** Empty stands for the board, year and exam. */
+  source_ref: Generated<string>;
+  /** A typed list: see `lists.ts`. */
+  keywords: Generated<string>;
+  import_id: string | null;
+  retired: Generated<Flag>;
+  sample: Generated<Flag>;
+}
+
+export interface NoticesTable extends Numbered, Dated {
+  board_id: number;
+  year: number;
+  title: string;
+  /** A typed list: see `lists.ts`. */
+  subjects: Generated<string>;
+  retired: Generated<Flag>;
+  sample: Generated<Flag>;
+}
+
+export interface UsersTable extends Numbered, Dated {
+  uuid: string;
+  email: string;
+  display_name: string;
+  password_hash: string;
+}
+
+export interface WordFiltersTable extends Owned, Dated {
+  name: string;
+  folded_name: string;
+  /** A JSON array. */
+  terms: string;
+  updated_at: Time;
+}
+
+interface ListedQuestionsTable extends Numbered, Dated {
+  user_id: number;
+  question_id: number;
+}
+
+export interface AttemptsTable extends Owned {
+  type: AttemptType;
+  source: AttemptSource;
+  /** JSON. */
+  filter_snapshot: string | null;
+  size: number;
+  total: number;
+  correct: Generated<number>;
+  blank: number;
+  started_at: Time;
+  finished_at: Time | null;
+}
+
+/** Graded answers, which never change. A mock's are written at Finish. */
+export interface AnswersTable {
+  attempt_id: number;
+  question_id: number;
+  user_id: number;
+  chosen_letter: string | null;
+  correct_letter: string;
+  is_correct: Flag;
+  answered_at: Time;
+}
+
+interface MockChoicesTable {
+  attempt_id: number;
+  question_id: number;
+  chosen_letter: string | null;
+  seq: number | null;
+  chosen_at: Time;
+}
+
+export interface BoardRequestsTable extends Owned, Dated {
+  board_name: string;
+  note: string;
+  status: Generated<BoardRequest['status']>;
+}
+
+export interface MessagesTable extends Owned, Dated {
+  category: MessageCategory;
+  body: string;
+  reply: string | null;
+  status: Generated<Message['status']>;
+}
+
+export interface Tables {
+  boards: BoardsTable;
+  questions: QuestionsTable;
+  notices: NoticesTable;
+  /** One row, which triggers change whenever a board or a question does. */
+  bank_version: { version: number };
+  /** One row. */
+  app_config: { search_url_template: string; external_channel_url: string };
+  users: UsersTable;
+  sessions: Numbered & { user_id: number; token_hash: string; last_used_at: Time };
+  sign_in_tries: { email: string; address: string; tries: number; first_tried_at: Time };
+  word_filters: WordFiltersTable;
+  favorites: ListedQuestionsTable;
+  /** The newest `seq` with which a session starred or unstarred a question. */
+  favorite_seqs: { session_id: number; question_id: number; seq: number };
+  mistakes: ListedQuestionsTable;
+  attempts: AttemptsTable;
+  /** An attempt's ordered questions, as a JSON array of ids. */
+  attempt_sets: { attempt_id: number; question_ids: string };
+  answers: AnswersTable;
+  mock_choices: MockChoicesTable;
+  board_requests: BoardRequestsTable;
+  messages: MessagesTable;
+}
+
+/** The database, or a transaction on it. */
+export type Db = Kysely<Tables>;

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import pg from 'pg';
+import { describe, inject, onTestFinished } from 'vitest';
+
+import { openDatabase } from '../../src/db/open';
+import { readSettings } from '../../src/settings';
+
+const postgresUrl = inject('postgresUrl');
+
+export const hasPostgres = postgresUrl !== undefined;
+
+/** Declares the same tests once for each kind of database: `sqlite` and `postgres`. */
+export function onEachDatabase(title, declare) {
+  describe(`${title} (sqlite)`, () => declare('sqlite'));
+  describe.skipIf(!hasPostgres)(`${title} (postgres)`, () => declare('postgres'));
+}
+
+/** A folder that is removed when the running test ends. */
+export function temporaryFolder() {
+  const folder = mkdtempSync(path.join(tmpdir(), 'exams-'));
+  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+async function newPostgresUrl() {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  const admin = new pg.Client(`${postgresUrl}postgres`);
+  await admin.connect();
+  await admin.query(`create database ${name} template template0`);
+  await admin.end();
+  return postgresUrl + name;
+}
+
+/** A database with no tables yet. `env` points a command or a server at it. */
+export async function emptyLocation(kind) {
+  const env =
+    kind === 'sqlite'
+      ? { DATA_DIR: temporaryFolder(), DATABASE_URL: '' }
+      : { DATABASE_URL: await newPostgresUrl() };
+  return { env, location: readSettings(env).database };
+}
+
+/** A migrated, empty database for the running test, closed when it ends. */
+export async function freshDatabase(kind) {
+  const { env, location } = await emptyLocation(kind);
+  const db = await openDatabase(location);
+  onTestFinished(() => db.destroy());
+  return { db, env, location };
+}

@@ -28,9 +28,14 @@ function isEquation(line: string): boolean {
   return /->|[→⇄⇌↔]/.test(line) && !/\p{Ll}{5}/u.test(line);
 }
 
+function isBanner(line: string): boolean {
+  return /^\p{Lu}{4,} /u.test(line) && !/[\p{Ll},;]/u.test(line);
+}
+
 /** Judges which line breaks of a paragraph were meant, and which only wrapped a sentence. */
 export function breakJudge(lines: string[]): (line: string, next: string) => boolean {
   const width = lines.reduce((widest, line) => Math.max(widest, line.length), 0);
+  const isVerse = lines.length > 3 && lines.every((line) => /^\P{L}?\p{Lu}/u.test(line));
   const itemsRunOn = lines.some((line) => BRACKETED_MARKER_IN_LINE.test(line));
   const markers = LIKELY_ITEMS.filter(
     (marker) => lines.filter((line) => marker.test(line)).length > 1,
@@ -45,6 +50,7 @@ export function breakJudge(lines: string[]): (line: string, next: string) => boo
     if (SENTENCE_END.test(ending)) {
       return !FALSE_ENDS.some(([end, start]) => end.test(ending) && start.test(next));
     }
+    if (isVerse || (isBanner(line) && /^\p{Lu}\p{Ll}/u.test(next))) return true;
     const isTitle = line.length < 0.7 * width && !/(?:,| \p{Ll}{1,3})$/u.test(ending);
     return CITATION_START.test(next) || (isTitle && SENTENCE_START.test(next));
   };

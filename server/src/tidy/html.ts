@@ -54,6 +54,9 @@ const RENDERERS = new Map(
   RENDERINGS.flatMap(([names, render]) => names.split(' ').map((name) => [name, render] as const)),
 );
 
+/** Each level reads its text again, so thousands of unclosed tags would stall the bank's load. */
+const MAX_DEPTH = 24;
+
 // Every attribute must have a value, or `a<b e c>d` would be a bold tag.
 const ATTRIBUTE = String.raw`\s+[a-z][\w:-]*\s*=\s*(?:"[^"<]*"|'[^'<]*'|[^\s"'<>]+)`;
 const TAG = String.raw`</?(?:${[...RENDERERS.keys()].join('|')})(?:${ATTRIBUTE})*\s*/?>`;
@@ -88,7 +91,8 @@ export function htmlToText(html: string): string {
       if (name === 'math') formulaDepth -= 1;
       const element = open.pop() ?? root;
       const parent = open.at(-1) ?? root;
-      const text = (RENDERERS.get(name) ?? textOf)(element, parent);
+      const render = open.length < MAX_DEPTH ? RENDERERS.get(name) : undefined;
+      const text = (render ?? textOf)(element, parent);
       parent.parts.push(text);
       parent.children.push(text);
     },

@@ -41,3 +41,13 @@ export function raiseExponents(text: string): string {
     superscript(braced ?? bare ?? ''),
   );
 }
+
+const DROPPED_SUBSCRIPT = /\b(CO|CH|NH|NO|SO) ( [^\n]{1,100}\n)([2-4]) ?\n/g;
+
+/** Copying from a PDF can leave a gap after `CO` and put its 2 alone on the next line. */
+export function restoreDroppedSubscripts(text: string): string {
+  return text.replace(
+    DROPPED_SUBSCRIPT,
+    (_, formula: string, rest: string, digit: string) => formula + subscript(digit) + rest,
+  );
+}

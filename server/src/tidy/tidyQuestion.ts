@@ -4,7 +4,7 @@ import { htmlToText } from './html';
 import { hyphenatedWordsOf } from './hyphens';
 import { reflow } from './lines';
 import { stripInlineMarkdown } from './markdown';
-import { raiseExponents } from './scripts';
+import { raiseExponents, restoreDroppedSubscripts } from './scripts';
 
 export interface QuestionText {
   statement: string;
@@ -22,7 +22,8 @@ function evenCharacters(text: string): string {
 }
 
 function stripMarkup(text: string): string {
-  return raiseExponents(stripInlineMarkdown(evenCharacters(htmlToText(text))));
+  const plain = evenCharacters(htmlToText(restoreDroppedSubscripts(text)));
+  return raiseExponents(stripInlineMarkdown(plain));
 }
 
 /**

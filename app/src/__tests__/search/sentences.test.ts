@@ -1,0 +1,110 @@
+import { splitBlocks } from '../../lib/search/blocks';
+import { searchTextOf, splitSentences } from '../../lib/search/sentences';
+import { CLOSING, LONG_STATEMENT, OPENING, TABLE_STATEMENT } from './texts';
+
+const written = (text, kind = 'prose') =>
+  splitSentences(text)
+    .filter((sentence) => sentence.kind === kind)
+    .map((sentence) => sentence.written);
+
+describe('sentences', () => {
+  it.each([
+    'A bactéria E. coli vive no intestino.',
+    'Isolou-se Bacillus sp. ATCC 11 do solo.',
+    'O gênero Culex sp. ocorre em cidades.',
+    'Segundo Fulano et al. (2010), a taxa caiu.',
+    'O art. 225 protege o ambiente.',
+    'O Art. 3º define os termos.',
+    'A Lei nº 9.985 e a Lei n. 12.651 tratam do tema.',
+    'O pH do sangue é 7,4 em repouso.',
+    'I. A célula tem núcleo.',
+    'O modelo de J. D. Watson foi aceito.',
+    'A proposta de Robert H. Whittaker tem cinco reinos.',
+    'A Dra. Fulana coletou as amostras.',
+  ])('keeps as one: %s', (text) => {
+    expect(written(`${text} Outra frase.`)).toEqual([text, 'Outra frase.']);
+  });
+
+  it.each([
+    ['O vírus ataca os linfócitos T.', 'Macrófagos também sofrem.'],
+    ['A ideia surgiu no século XVIII.', 'Naturalistas a adotaram.'],
+    ['Há antígenos A e B.', 'Essas moléculas ficam na membrana.'],
+    ['O agente é o Plasmodium sp.', 'O vetor é um mosquito.'],
+    ['Ele disse: “a folha caiu.”', 'Ninguém ouviu.'],
+    ['Isso nem sempre vale!', 'Por quê?'],
+    ['Considere as afirmações:', 'I. A raiz absorve água.'],
+    ['I. a raiz absorve água;', 'II. a folha transpira.'],
+  ])('parts "%s" from "%s"', (first, second) => {
+    expect(written(`${first} ${second}`)).toEqual([first, second]);
+  });
+});
+
+describe('references', () => {
+  it.each([
+    'FULANO, J. Vida no lago. Cidade Alta: Editora Azul, 2009.',
+    'FULANO, A.; BELTRANO JR., C. et al. Um estudo sobre rãs. Revista X, v. 2, p. 10-12, 2011.',
+    'FU, G. et al. Frogs of the lake. Journal 7 (10): 45-54, 2010.',
+    'FULANO, João. Dicionário de bichos. Editora Azul, 2001 (adaptado).',
+    'FULANO et al. 2022. "Frogs and lakes". Journal, 5(6): 12. Adaptado.',
+    'BRASIL. Guia de vigilância das lagoas. Brasília: Editora Azul, 2009 (adaptado).',
+    'Disponível em: www.exemplo.test. Acesso em: 12 jun. 2011 (adaptado).',
+    'Disponível em https://exemplo.test/. Março/2019. Adaptado.',
+    '(Adaptado de Ana Fulana, Lagos do sul. Cidade Alta: Azul, 2016, p. 34.)',
+    '(Fonte: exemplo.test/lagos.)',
+    '(Ana Fulana, Frogs are back in the lake, Jornal Azul, 24/04/2016.)',
+    'O sumiço das rãs. Revista Azul, n. 610, abr. 2010 (adaptado).',
+    'FULANO, A. Entendendo os lagos.\nCidade Alta: Azul, 2008 (adaptado).',
+  ])('finds the whole of: %s', (reference) => {
+    const text = `As rãs sumiram do lago. ${reference} Esse fato se deve à`;
+    expect(written(text)).toEqual(['As rãs sumiram do lago.', 'Esse fato se deve à']);
+  });
+
+  it('finds a reference that no full stop comes before', () => {
+    const text = 'A rã pula no brejo FULANO, V. Poemas. Cidade Alta: Azul, 1991.\nO poema cita um';
+    expect(written(text)).toEqual(['A rã pula no brejo', 'O poema cita um']);
+  });
+
+  it.each([
+    'O último caso foi registrado em 1989. A vacinação continuou.',
+    'O congresso ocorreu no Rio de Janeiro, em 2012. Poucos foram.',
+    'Foram testados HIV, E. coli e fungos. O estudo acabou em 2020.',
+    'O ferro fica disponível em solos ácidos. Plantas adaptadas o absorvem.',
+    'A Lei nº 9.985/2000 criou o SNUC. Ela vale desde 2000.',
+  ])('takes no prose for one: %s', (text) => {
+    expect(written(text, 'citation')).toEqual([]);
+  });
+
+  it('drops a reference from inside a sentence, and keeps other brackets', () => {
+    const [sentence] = splitSentences('As rãs (Anura) sumiram (FULANO, 2010, p. 4) do lago.');
+    expect(searchTextOf(sentence)).toBe('As rãs (Anura) sumiram do lago.');
+  });
+});
+
+describe('blocks', () => {
+  it('gives a short text one run', () => {
+    expect(splitBlocks('Uma frase. Outra.')).toEqual([
+      { kind: 'text', runs: [{ text: 'Uma frase. Outra.', offset: 0 }] },
+    ]);
+  });
+
+  it('gives a long text a run for each sentence, and loses no character', () => {
+    const [{ runs }] = splitBlocks(LONG_STATEMENT);
+    expect(runs[0].text).toBe(`${OPENING} `);
+    expect(runs.at(-1)).toEqual({ text: CLOSING, offset: LONG_STATEMENT.indexOf(CLOSING) });
+    expect(runs.map((run) => run.text).join('')).toBe(LONG_STATEMENT);
+  });
+
+  it('cuts a sentence over the limit into short runs', () => {
+    const [{ runs }] = splitBlocks('palavra '.repeat(80).trim());
+    expect(runs).toHaveLength(10);
+  });
+
+  it('sets a table apart from the text around it', () => {
+    const blocks = splitBlocks(TABLE_STATEMENT);
+    expect(blocks.map((block) => block.kind)).toEqual(['text', 'table', 'text']);
+    expect(blocks[1].rows[1]).toEqual({
+      cells: ['Ácido', 'alta'],
+      offset: TABLE_STATEMENT.indexOf('| Ácido'),
+    });
+  });
+});

@@ -1,0 +1,27 @@
+export const OPENING =
+  'Em um manguezal próximo a uma área industrial, mediu-se a concentração de mercúrio em algas, caranguejos, peixes e garças durante dois anos seguidos de coletas mensais.';
+export const MIDDLE =
+  'Os valores cresceram a cada nível trófico, embora a água apresentasse teores abaixo do limite de detecção do método empregado pela equipe de campo.';
+export const REFERENCE =
+  'FULANO, A. B. Metais no estuário. Revista Inventada, n. 3, 2015 (adaptado).';
+export const CLOSING =
+  'Com base no texto, é correto afirmar que o acúmulo de poluentes persistentes nos tecidos de predadores de topo é causado pelo(a)';
+
+/** A statement too long to search whole, with a reference before its closing sentence. */
+export const LONG_STATEMENT = `${OPENING} ${MIDDLE} ${REFERENCE}\n${CLOSING}`;
+
+export const ITEMS_STATEMENT = [
+  'Analise as afirmativas sobre as organelas.',
+  'I. O lisossomo digere partículas.',
+  'II. O ribossomo monta proteínas.',
+  'III. O cloroplasto fixa carbono.',
+  'Está correto o que se afirma em',
+].join('\n');
+
+export const TABLE_STATEMENT = [
+  'Uma enzima foi testada em dois meios.',
+  '| Meio | Atividade |',
+  '| Ácido | alta |',
+  '| Básico | nula |',
+  'Essa enzima atua no',
+].join('\n');

@@ -1,0 +1,54 @@
+import { fits } from './fitting';
+import { fitsWhole } from './prefill';
+import { splitSentences } from './sentences';
+import { cellsOf, isTableRow } from './tables';
+
+/** A stretch of text that takes taps as one, and the offset that a tap on it stands for. */
+export interface Run {
+  text: string;
+  offset: number;
+}
+
+export interface Row {
+  cells: string[];
+  offset: number;
+}
+
+export type Block = { kind: 'text'; runs: Run[] } | { kind: 'table'; rows: Row[] };
+
+/** Consecutive table rows, or consecutive lines of anything else. */
+const BLOCK = /(?:^\|.*\|$\n?)+|(?:^(?!\|.*\|$).*\n?)+/gm;
+/** Up to eight words: fine enough to tell where a sentence too long to search whole was tapped. */
+const FEW_WORDS = /(?:\S+\s*){1,8}/g;
+
+function findRunStarts(text: string): number[] {
+  if (fitsWhole(text)) return [];
+  return splitSentences(text).flatMap(({ written, start }) =>
+    fits(written) ? [start] : [...written.matchAll(FEW_WORDS)].map(({ index }) => start + index),
+  );
+}
+
+/** Lays a statement out for drawing. Text that is searched whole needs only one run a block. */
+export function splitBlocks(text: string): Block[] {
+  const runStarts = findRunStarts(text);
+  return [...text.matchAll(BLOCK)].flatMap(({ 0: lines, index }): Block[] => {
+    const end = index + lines.trimEnd().length;
+    const start = index + lines.length - lines.trimStart().length;
+    if (end <= start) return [];
+
+    const rows = [...lines.matchAll(/.+/g)];
+    if (rows.every(([row]) => isTableRow(row))) {
+      const toRow = (row: RegExpExecArray) => ({
+        cells: cellsOf(row[0]),
+        offset: index + row.index,
+      });
+      return [{ kind: 'table', rows: rows.map(toRow) }];
+    }
+    const starts = [start, ...runStarts.filter((offset) => offset > start && offset < end)];
+    const runs = starts.map((offset, at) => ({
+      text: text.slice(offset, starts[at + 1] ?? end),
+      offset,
+    }));
+    return [{ kind: 'text', runs }];
+  });
+}

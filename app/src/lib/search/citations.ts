@@ -1,0 +1,127 @@
+import { LOWER, startsLower, startsUpper, UPPER } from './letters';
+import { isPlainVerb, isStopWord, VERB_SHAPE } from './wordKinds';
+import { splitWords } from './words';
+
+const YEAR = '(?:1[5-9]|20)\\d\\d';
+const SURNAME = `[${UPPER}][${UPPER}'-]{1,30}(?: [${UPPER}]{2,30}\\.?){0,3}`;
+/** `SILVA, J.`, but not the "HIV, E. coli" of a list, or `SILVA et al.`. */
+const AUTHOR = `${SURNAME}(?:, ?[${UPPER}]\\.(?! (?!et\\b)[${LOWER}])| et\\.? al\\b)`;
+/** The words by which a reference announces itself. */
+const MARKER =
+  '(?:(?:Texto a|A)daptad[oa] d[eoa]\\b|(?:Extraído|Retirado|Modificado) de:|Fontes?:|' +
+  'Disponível em(?=:| <?http| www)|Acess(?:ad)?o em:? \\d)';
+
+/** Where a reference may begin even though no full stop came before it. */
+const OPENING_IN_LINE = new RegExp(`(?<=\\s)(?:\\(?${MARKER}|${AUTHOR})`, 'g');
+const OPENS_WITH_MARKER = new RegExp(`^[([]?${MARKER}`);
+/** An author as above, `SILVA, João.`, or a body in capitals such as `BRASIL.`. */
+const OPENS_WITH_AUTHOR = new RegExp(
+  `^[([]?(?:${AUTHOR}|${SURNAME}(?:, [${UPPER}][${LOWER}]+(?: \\S+){0,3}[.;]|\\.$))`,
+);
+/** How references end: in a year, a page, an address or "adaptado". */
+const ENDING = new RegExp(
+  `(?:\\b${YEAR}|\\bpp?\\. ?[\\d–-]+|(?:https?:|www\\.)\\S+|adaptad[oa]|adaptações)[.)\\]>\\s]*$`,
+  'i',
+);
+/** What may trail a reference as a sentence of its own: "Adaptado.", "p. 34.", "Março/2019.". */
+const AFTERWORD = new RegExp(
+  `^\\(?(?:(?:texto |com )?adapta\\S+|pp?\\. ?[\\d–-]+|(?:\\S+/)?${YEAR})[.)\\s]*$`,
+  'i',
+);
+/** A year set off as in an imprint (", 2009", "abr. 2012"), which prose writes as "em 2009". */
+const IMPRINT = new RegExp(
+  `[,./] ?${YEAR}|\\bpp?\\. ?\\d|[(.] ?adaptad|^adaptad|https?:|www\\.|^Acess`,
+  'i',
+);
+/** A short sentence that ends in "2011 (adaptado)." is a reference whatever its words. */
+const ADAPTED_IMPRINT = new RegExp(`^.{0,80}[,.] ${YEAR} \\(adaptad[oa]\\)\\.?$`);
+/** A reference inside a sentence: "(SILVA, 2010)", "(Souza et al., 2019, p. 4)", "(adaptado)". */
+export const INLINE_CITATION = new RegExp(
+  ` ?\\((?:[${UPPER}][^()]{1,80}, ${YEAR}[a-z]?(?:, p[^()]{1,12})?|[Aa]daptad[oa][^()]{0,200})\\)`,
+  'g',
+);
+/** A longer sentence with no known verb is more likely prose than a title. */
+const LONGEST_TITLE = 6;
+const TO_BE = /^(?:é|são|foi|foram|era|está|estão|tem|têm)$/;
+/** Authors, title, journal and imprint rarely make more sentences than this. */
+const MOST_SENTENCES = 9;
+
+export function findCitationStarts(line: string): number[] {
+  return [...line.matchAll(OPENING_IN_LINE)].map((match) => match.index);
+}
+
+const isVerb = (word: string) => TO_BE.test(word) || isPlainVerb(word);
+
+/** Names, titles and imprints capitalise most of their words and have no verb. */
+function readsAsNames(sentence: string): boolean {
+  const words = splitWords(sentence.replace(INLINE_CITATION, '')).map((word) => word.text);
+  const long = words.filter((word) => word.length > 3 && !isStopWord(word));
+  return !words.some(isVerb) && long.filter(startsUpper).length > long.filter(startsLower).length;
+}
+
+function readsAsTitle(sentence: string): boolean {
+  const words = splitWords(sentence).map((word) => word.text);
+  const hasVerb = words.some((word) => isVerb(word) || VERB_SHAPE.test(word));
+  return words.length <= LONGEST_TITLE && !hasVerb;
+}
+
+function endsReference(sentence: string): boolean {
+  return ENDING.test(sentence) && IMPRINT.test(sentence);
+}
+
+/** How many sentences a bracket opened by the first one spans, or 0 if they run on after it. */
+function countBracketed(sentences: readonly string[]): number {
+  if (!sentences[0]?.startsWith('(')) return 0;
+  let depth = 0;
+  for (const [index, sentence] of sentences.entries()) {
+    depth += sentence.split('(').length - sentence.split(')').length;
+    if (depth <= 0) return /\)\.?$/.test(sentence) ? index + 1 : 0;
+  }
+  return 0;
+}
+
+/** How many of these sentences, from the first, make a reference; 0 if none starts there. */
+function countCited(sentences: readonly string[]): number {
+  const [opening = ''] = sentences;
+  if (AFTERWORD.test(opening)) return 1;
+
+  const hasMarker = OPENS_WITH_MARKER.test(opening);
+  const bracketed = countBracketed(sentences);
+  if (bracketed > 0 && (hasMarker || endsReference(sentences[bracketed - 1] ?? ''))) {
+    return bracketed;
+  }
+  if (hasMarker || OPENS_WITH_AUTHOR.test(opening)) {
+    return sentences.findIndex(endsReference) + 1 || Number(hasMarker);
+  }
+  return Number(ADAPTED_IMPRINT.test(opening) || (endsReference(opening) && readsAsNames(opening)));
+}
+
+export interface Piece {
+  written: string;
+  startsLine: boolean;
+}
+
+/** Says of each sentence of a text whether it is part of a reference. */
+export function markCitations(pieces: readonly Piece[]): boolean[] {
+  const sentences = pieces.map((piece) => piece.written);
+  const marks = pieces.map(() => false);
+  // A reference with no author in capitals is known only by its end, so look back along its line
+  // for the names or the title that it starts with.
+  const leadsInto = (index: number): boolean => {
+    const [before, piece] = [pieces[index - 1], pieces[index]];
+    if (!before || !piece || piece.startsLine || marks[index - 1]) return false;
+    if (piece.written.startsWith('(') || OPENS_WITH_AUTHOR.test(piece.written)) return false;
+    if (readsAsNames(before.written)) return true;
+    if (marks[index - 2]) return !before.startsLine;
+    return readsAsNames(piece.written) && readsAsTitle(before.written);
+  };
+
+  for (let index = 0; index < pieces.length; index += 1) {
+    const count = marks[index] ? 0 : countCited(sentences.slice(index, index + MOST_SENTENCES));
+    if (count === 0) continue;
+    let first = index;
+    while (leadsInto(first)) first -= 1;
+    marks.fill(true, first, index + count);
+  }
+  return marks;
+}

@@ -1,0 +1,36 @@
+import { countCodePoints, LIMITS } from '@exams/core';
+
+export const MOST_CHARACTERS = LIMITS.searchText.max;
+/** Search engines ignore the words past this many. */
+export const MOST_WORDS = 32;
+
+export function fits(text: string): boolean {
+  return countCodePoints(text) <= MOST_CHARACTERS;
+}
+
+export function countWords(text: string): number {
+  return text.match(/\S+/g)?.length ?? 0;
+}
+
+/** The most whole words around `offset` that fit. Only a word too long to fit alone is split. */
+export function cutAround(text: string, offset: number, limit: number = MOST_CHARACTERS): string {
+  const matches = [...text.matchAll(/\S+/g)];
+  const words = matches.map((match) => match[0]);
+  let first = Math.max(0, matches.filter((match) => match.index <= offset).length - 1);
+  let last = first;
+  let room = limit - countCodePoints(words[first] ?? '');
+  if (room < 0) return [...(words[first] ?? '')].slice(0, limit).join('');
+
+  const take = (word: string | undefined): boolean => {
+    const needed = word === undefined ? Infinity : countCodePoints(word) + 1;
+    if (needed > room) return false;
+    room -= needed;
+    return true;
+  };
+  for (let size = -1; size < last - first;) {
+    size = last - first;
+    if (take(words[last + 1])) last += 1;
+    if (take(words[first - 1])) first -= 1;
+  }
+  return words.slice(first, last + 1).join(' ');
+}

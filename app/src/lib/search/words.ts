@@ -1,0 +1,72 @@
+import { LOWER, startsLower, UPPER } from './letters';
+
+export interface Word {
+  /** As written, with the punctuation around it. */
+  written: string;
+  /** As searched for. */
+  text: string;
+  start: number;
+}
+
+/** Anything between spaces. An em dash or a table's bar parts words even with no space. */
+const TOKEN = /[^\s—―|]+/g;
+const BARE_WORD = new RegExp(`^[${UPPER}${LOWER}]+$`);
+/** Quotes, stops, bullets and the blanks of a fill-in question. A minus before a digit stays. */
+const LEADING_MARK = /^(?:[.,;:!?…"“”„'‘’«»•*]|[-–]+(?!\d)|_{3,})/;
+/** The same at the end, where a dash may be a charge (`Rh-`) and a prime follows a digit (`5'`). */
+const TRAILING_MARK = /(?:[.,;:!?…"“”‘«»*]|(?<!\d)['’]|_{3,})$/;
+/** The `E.` of `E. coli`. */
+const GENUS_INITIAL = /^[A-Z]\.$/;
+const OPENING_BRACKETS = '([{';
+const CLOSING_BRACKETS = ')]}';
+/** No text wraps a word in more marks than this, and the cap keeps odd input cheap. */
+const MOST_LAYERS = 12;
+
+/** Where the bracket at one end of `text` is closed, reading inwards, or -1. */
+function findPartner(text: string, from: number, step: 1 | -1): number {
+  let depth = 0;
+  for (let index = from; index >= 0 && index < text.length; index += step) {
+    if (OPENING_BRACKETS.includes(text.charAt(index))) depth += 1;
+    if (CLOSING_BRACKETS.includes(text.charAt(index))) depth -= 1;
+    if (depth === 0) return index;
+  }
+  return -1;
+}
+
+/** Drops brackets that wrap the word or lack a partner, and keeps those of `(NH4)2SO4`. */
+function dropOuterBracket(text: string): string {
+  const last = text.length - 1;
+  if (OPENING_BRACKETS.includes(text.charAt(0))) {
+    const partner = findPartner(text, 0, 1);
+    if (partner === last) return text.slice(1, -1);
+    if (partner === -1) return text.slice(1);
+  }
+  const isStray = CLOSING_BRACKETS.includes(text.charAt(last)) && findPartner(text, last, -1) < 0;
+  return isStray ? text.slice(0, -1) : text;
+}
+
+function dropSurroundingMarks(written: string): string {
+  if (BARE_WORD.test(written)) return written;
+  let text = written;
+  for (let layer = 0; layer < MOST_LAYERS; layer += 1) {
+    const peeled = dropOuterBracket(text.replace(LEADING_MARK, '').replace(TRAILING_MARK, ''));
+    if (peeled === text) break;
+    text = peeled;
+  }
+  return text;
+}
+
+/** The words of a text in reading order, without those that are only punctuation. */
+export function splitWords(text: string): Word[] {
+  const tokens = [...text.matchAll(TOKEN)];
+  return tokens
+    .map(({ 0: written, index: start }, position) => {
+      const isGenus = GENUS_INITIAL.test(written) && startsLower(tokens[position + 1]?.[0] ?? '');
+      return { written, text: isGenus ? written : dropSurroundingMarks(written), start };
+    })
+    .filter((word) => word.text !== '');
+}
+
+export function joinWords(words: readonly Word[]): string {
+  return words.map((word) => word.text).join(' ');
+}

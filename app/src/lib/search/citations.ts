@@ -3,7 +3,7 @@ import { isPlainVerb, isStopWord, VERB_SHAPE } from './wordKinds';
 import { splitWords } from './words';
 
 const YEAR = '(?:1[5-9]|20)\\d\\d';
-const SURNAME = `[${UPPER}][${UPPER}'-]{1,30}(?: [${UPPER}]{2,30}\\.?){0,3}`;
+const SURNAME = `(?:Ma?c)?[${UPPER}][${UPPER}'-]{1,30}(?: [${UPPER}]{2,30}\\.?){0,3}`;
 /** `SILVA, J.`, but not the "HIV, E. coli" of a list, or `SILVA et al.`. */
 const AUTHOR = `${SURNAME}(?:, ?[${UPPER}]\\.(?! (?!et\\b)[${LOWER}])| et\\.? al\\b)`;
 /** The words by which a reference announces itself. */

@@ -30,7 +30,7 @@ export const STOP_WORDS = setOf(`
 export const EXAM_WORDS = setOf(`
   assinale marque indique identifique julgue analise avalie considere observe leia escolha selecione
   aponte suponha admita responda complete alternativa alternativas opção opções afirmação afirmações
-  afirmativa afirmativas assertiva assertivas proposição proposições item itens questão enunciado
+  afirmativa afirmativas assertiva assertivas proposição proposições item itens questão questões enunciado
   correto correta corretos corretas incorreto incorreta errado errada certo certa verdadeiro
   verdadeira verdadeiras falso falsa falsas texto textos trecho excerto frase frases lacuna lacunas
   figura tabela quadro gráfico esquema imagem reportagem leitura informação informações conhecimento
@@ -55,7 +55,7 @@ export const PLAIN_WORDS = setOf(`
   mecanismo medida meio melhor menor meses método mês minuto modo momento motivo mudança mundial
   mundo nacional natural necessário necessidade nível nome normal novo número objetivo obtenção
   ocorrência ordem organismo origem país países papel parte pequeno período pesquisa pesquisador
-  pessoa planeta ponto popular possibilidade possível posterior potencial prática presença presente
+  pessoa planeta ponto popular possibilidade possível posterior prática presença presente
   primeiro principal princípio problema procedimento processo produção produto professor
   profissional programa projeto proposta propriedade proveniente quantidade razão rápido real
   realização recente redução região relação responsável resultado resultante segunda semana

@@ -1,0 +1,70 @@
+import { fold } from '@exams/core';
+
+const optionNames = (letter: string) =>
+  ['', 'alternative', 'alternativa', 'option', 'opção', 'letra'].map((word) => word + letter);
+
+/** Each field's column names. Where a file has several, the first that is not empty counts. */
+const COLUMN_NAMES = {
+  id: ['id'],
+  board: ['board', 'banca'],
+  boardName: ['board name', 'nome da banca'],
+  year: ['year', 'ano'],
+  examName: ['exam name', 'exam', 'contest', 'prova', 'concurso'],
+  area: ['area', 'subject', 'assunto', 'disciplina'],
+  statement: ['statement', 'enunciado'],
+  options: ['options'],
+  A: optionNames('A'),
+  B: optionNames('B'),
+  C: optionNames('C'),
+  D: optionNames('D'),
+  E: optionNames('E'),
+  /** Known only so that a sixth option is refused rather than lost. */
+  F: optionNames('F'),
+  correctLetter: ['correct letter', 'correct answer', 'gabarito', 'resposta', 'resposta correta'],
+  sourceRef: ['source ref', 'source', 'fonte'],
+  keywords: ['keywords', 'palavras-chave'],
+  title: ['title', 'título'],
+  subjects: ['subjects', 'assuntos'],
+};
+
+export type Field = keyof typeof COLUMN_NAMES;
+
+export interface Column {
+  field: Field;
+  /** Lower goes first among the columns of one field. */
+  rank: number;
+}
+
+function spellingOf(name: string): string {
+  return fold(name).replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+const COLUMNS = new Map<string, Column>(
+  Object.entries(COLUMN_NAMES).flatMap(([field, names]) =>
+    names.map((name, rank) => [spellingOf(name), { field: field as Field, rank }] as const),
+  ),
+);
+
+const LONGEST_NAME = 40;
+
+/** Names ignore case, accents, spaces and punctuation. */
+export function columnNamed(name: string): Column | undefined {
+  return name.length > LONGEST_NAME ? undefined : COLUMNS.get(spellingOf(name));
+}
+
+export type Kind = 'questions' | 'notices';
+
+export const REQUIRED_FIELDS: Record<Kind, Field[]> = {
+  questions: ['board', 'year', 'area', 'statement', 'correctLetter'],
+  notices: ['board', 'year', 'title'],
+};
+
+/** A question may have a title column too, but a notice has nothing that only questions have. */
+export function kindOf(fields: Set<Field>): Kind {
+  const hasQuestion = fields.has('statement') || fields.has('correctLetter');
+  return fields.has('title') && !hasQuestion ? 'notices' : 'questions';
+}
+
+export function describeColumn(field: Field): string {
+  return COLUMN_NAMES[field].map((name) => `"${name}"`).join(' or ');
+}

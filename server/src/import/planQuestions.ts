@@ -1,0 +1,86 @@
+import { joinList } from '../db/lists';
+import { OPTION_COLUMNS, type Db, type OptionColumn } from '../db/schema';
+import { Changes } from './changes';
+import { OPTION_LETTERS, type ImportedQuestion } from './checkQuestion';
+import { questionKeys } from './identity';
+import type { Content } from './readContent';
+
+function valuesOf(question: ImportedQuestion, correctLetter: string, stored?: Stored['row']) {
+  const optionEntries = OPTION_LETTERS.map((letter) => [
+    OPTION_COLUMNS[letter],
+    question.options.find((option) => option.letter === letter)?.text ?? null,
+  ]);
+  return {
+    year: question.year,
+    exam_name: question.examName,
+    area: question.area,
+    statement: question.statement,
+    ...(Object.fromEntries(optionEntries) as Record<OptionColumn, string | null>),
+    correct_letter: correctLetter,
+    source_ref: question.sourceRef ?? stored?.source_ref ?? '',
+    keywords: question.keywords ? joinList(question.keywords) : (stored?.keywords ?? ''),
+    import_id: question.importId ?? stored?.import_id ?? null,
+  };
+}
+
+export type QuestionValues = ReturnType<typeof valuesOf>;
+
+async function storedQuestions(db: Db, years: number[]) {
+  if (years.length === 0) return [];
+  const rows = await db
+    .selectFrom('questions')
+    .innerJoin('boards', 'boards.id', 'questions.board_id')
+    .selectAll('questions')
+    .select('boards.acronym')
+    .where('year', 'in', years)
+    .orderBy('retired')
+    .orderBy('questions.id')
+    .execute();
+  return rows.map((row) => ({
+    row,
+    keys: questionKeys({
+      board: row.acronym,
+      year: row.year,
+      examName: row.exam_name,
+      importId: row.import_id,
+      statement: row.statement,
+      options: OPTION_LETTERS.flatMap((letter) => {
+        const text = row[OPTION_COLUMNS[letter]];
+        return text === null ? [] : [{ letter, text }];
+      }),
+    }),
+  }));
+}
+
+type Stored = Awaited<ReturnType<typeof storedQuestions>>[number];
+
+/** Pairs each row with its stored question: by id, or else by text among those that no id claims. */
+function matcher({ questions }: Content, stored: Stored[]) {
+  const claimedIds = new Set(questions.map(({ keys }) => keys.id));
+  const byId = new Map<string, Stored>();
+  const byText = new Map<string, Stored[]>();
+  for (const question of stored) {
+    const { id, text } = question.keys;
+    if (id && claimedIds.has(id)) byId.set(id, question);
+    else if (!byText.get(text)?.push(question)) byText.set(text, [question]);
+  }
+  return ({ id, text }: Stored['keys']) => {
+    const sameId = id ? byId.get(id) : undefined;
+    if (sameId) return sameId.row;
+    const sameText = byText.get(text) ?? [];
+    const at = sameText.findIndex(({ keys }) => !id || !keys.id);
+    return at < 0 ? undefined : sameText.splice(at, 1)[0]?.row;
+  };
+}
+
+export async function planQuestions(db: Db, content: Content): Promise<Changes<QuestionValues>> {
+  const years = [...new Set(content.questions.map(({ year }) => year))];
+  const findStored = matcher(content, await storedQuestions(db, years));
+  const changes = new Changes<QuestionValues>(content.repeats.questions);
+  for (const question of content.questions) {
+    const stored = findStored(question.keys);
+    if (question.correctLetter === null) changes.annul(question.place, stored);
+    else changes.save(question, valuesOf(question, question.correctLetter, stored), stored);
+  }
+  return changes;
+}

@@ -1,0 +1,98 @@
+import { checkNotice, type ImportedNotice } from './checkNotice';
+import { checkQuestion, type ImportedQuestion } from './checkQuestion';
+import { ImportRefused, type Remark } from './faults';
+import { noticeKey, questionKeys, type QuestionKeys } from './identity';
+import { readRows } from './readRows';
+import { RowChecker } from './rowChecker';
+import type { Row } from './rows';
+
+export type KeyedQuestion = ImportedQuestion & { keys: QuestionKeys };
+
+/** The good rows of all the files, each question and notice once. */
+export interface Content {
+  questions: KeyedQuestion[];
+  notices: ImportedNotice[];
+  repeats: Record<Row['kind'], number>;
+  notes: Remark[];
+}
+
+export type Progress = (message: string) => void;
+
+class Collector {
+  readonly content: Content = {
+    questions: [],
+    notices: [],
+    repeats: { questions: 0, notices: 0 },
+    notes: [],
+  };
+  readonly faults: Remark[] = [];
+  private readonly questionsById = new Map<string | undefined, KeyedQuestion>();
+  private readonly questionsByText = new Map<string, KeyedQuestion>();
+  private readonly notices = new Map<string, ImportedNotice>();
+
+  add(row: Row): void {
+    const checker = new RowChecker(row);
+    const checked = row.kind === 'notices' ? checkNotice(checker) : checkQuestion(checker);
+    const message = row.damage ?? checker.problems.join(' ');
+    if (message) this.faults.push({ place: row.place, message });
+    else if ('title' in checked) this.addNotice(checked);
+    else this.addQuestion({ ...checked, keys: questionKeys(checked) });
+  }
+
+  private addQuestion(question: KeyedQuestion): void {
+    const { place, keys, correctLetter } = question;
+    const sameText = this.questionsByText.get(keys.text);
+    // Two ids are two questions, whatever their text.
+    const earlier =
+      this.questionsById.get(keys.id) ?? (keys.id && sameText?.keys.id ? undefined : sameText);
+
+    if (!earlier) {
+      this.content.questions.push(question);
+      this.questionsByText.set(keys.text, question);
+      if (keys.id) this.questionsById.set(keys.id, question);
+    } else if (earlier.keys.text !== keys.text) {
+      this.faults.push({ place, message: `id: Another question has it, at ${earlier.place}.` });
+    } else if (earlier.correctLetter !== correctLetter) {
+      const message = `correctLetter: The same question has another key at ${earlier.place}.`;
+      this.faults.push({ place, message });
+    } else {
+      this.skipRepeat('questions', place, earlier.place);
+    }
+  }
+
+  private addNotice(notice: ImportedNotice): void {
+    const earlier = this.notices.get(noticeKey(notice));
+    if (!earlier) {
+      this.content.notices.push(notice);
+      this.notices.set(noticeKey(notice), notice);
+    } else if (String(earlier.subjects) !== String(notice.subjects)) {
+      const message = `subjects: The same notice has others at ${earlier.place}.`;
+      this.faults.push({ place: notice.place, message });
+    } else {
+      this.skipRepeat('notices', notice.place, earlier.place);
+    }
+  }
+
+  private skipRepeat(kind: Row['kind'], place: string, earlierPlace: string): void {
+    this.content.repeats[kind] += 1;
+    this.content.notes.push({ place, message: `Skipped: it repeats ${earlierPlace}.` });
+  }
+}
+
+/** Reads and checks every file, and throws `ImportRefused` with all that is wrong in any of them. */
+export async function readContent(files: string[], progress: Progress): Promise<Content> {
+  const collector = new Collector();
+  for (const file of files) {
+    progress(`Reading ${file}`);
+    try {
+      const { rows, notes } = await readRows(file);
+      collector.content.notes.push(...notes);
+      for (const row of rows) collector.add(row);
+    } catch (error) {
+      if (!(error instanceof ImportRefused)) throw error;
+      collector.faults.push(...error.faults);
+    }
+  }
+  if (collector.faults.length > 0) throw new ImportRefused(collector.faults);
+  return collector.content;
+}

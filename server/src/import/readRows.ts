@@ -1,0 +1,38 @@
+import { readFile, stat } from 'node:fs/promises';
+import path from 'node:path';
+
+import { refuse } from './faults';
+import type { FileContents } from './rows';
+
+const MAX_MEGABYTES = 200;
+
+type Reader = (bytes: Buffer, file: string) => FileContents | Promise<FileContents>;
+
+const loadCsvReader = async () => (await import('./formats/csv')).readCsv;
+
+const READERS: Record<string, () => Promise<Reader>> = {
+  '.json': async () => (await import('./formats/json')).readJson,
+  '.xlsx': async () => (await import('./formats/xlsx')).readWorkbook,
+  '.csv': loadCsvReader,
+  '.tsv': loadCsvReader,
+  '.txt': loadCsvReader,
+};
+
+export async function readRows(file: string): Promise<FileContents> {
+  const refuseUnopened = ({ code, message }: NodeJS.ErrnoException) =>
+    refuse(file, code === 'ENOENT' ? 'There is no such file.' : `It cannot be opened: ${message}`);
+
+  const stats = await stat(file).catch(refuseUnopened);
+  if (!stats.isFile()) refuse(file, 'This is not a file.');
+  if (stats.size > MAX_MEGABYTES * 1_000_000) {
+    refuse(file, `It is over ${MAX_MEGABYTES} MB. Split it into smaller files.`);
+  }
+  const loadReader =
+    READERS[path.extname(file).toLowerCase()] ??
+    refuse(file, 'Only .csv, .tsv, .txt, .xlsx and .json are read. Save it as one of those.');
+
+  const read = await loadReader();
+  const contents = await read(await readFile(file).catch(refuseUnopened), file);
+  if (contents.rows.length === 0) refuse(file, 'It holds no questions or notices.');
+  return contents;
+}

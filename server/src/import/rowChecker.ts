@@ -1,0 +1,97 @@
+import { collapseSpaces, trimmedText, yearSchema } from '@exams/core';
+
+import type { Field } from './columns';
+import { quote } from './faults';
+import type { Row } from './rows';
+
+const upTo = (max: number) => trimmedText({ min: 0, max });
+const NAME = upTo(300);
+const PROSE = upTo(20_000);
+
+const LENGTHS: Partial<Record<Field, typeof NAME>> = {
+  id: NAME,
+  board: upTo(60),
+  boardName: NAME,
+  examName: NAME,
+  area: NAME,
+  title: NAME,
+  sourceRef: upTo(2000),
+};
+
+const SPREADSHEET_ERROR = /^#(?:NOME\?|NAME\?|REF!|VALOR!|VALUE!|DIV\/0!|N[ÚU]M!|N\/[AD])$/;
+
+/** What questions and notices have in common. */
+export interface Origin {
+  place: string;
+  board: string;
+  boardName: string | undefined;
+  year: number;
+}
+
+/** Reads a row's fields and gathers the first problem of each, so that one run reports them all. */
+export class RowChecker {
+  private readonly causes = new Map<Field, string>();
+
+  constructor(private readonly row: Row) {}
+
+  get problems(): string[] {
+    return Array.from(this.causes, ([field, cause]) =>
+      field.length === 1 ? `option ${field}: ${cause}.` : `${field}: ${cause}.`,
+    );
+  }
+
+  hasFailed(field: Field): boolean {
+    return this.causes.has(field);
+  }
+
+  fail(field: Field, cause: string): '' {
+    if (!this.causes.has(field)) this.causes.set(field, cause);
+    return '';
+  }
+
+  /** Undefined if the file has no such column. */
+  optional(field: Field): string | undefined {
+    const cell = this.row.cells[field];
+    if (cell === undefined) return undefined;
+    if (typeof cell !== 'string' && 'cause' in cell) return this.fail(field, cell.cause);
+
+    const given = typeof cell === 'string' ? cell : cell.join(';');
+    const { data: text, error } = (LENGTHS[field] ?? PROSE).safeParse(given);
+    if (error) return this.fail(field, error.issues.map(({ message }) => message).join('. '));
+    if (text.includes('\ufffd')) return this.fail(field, 'Holds \ufffd, a letter lost in saving');
+    if (SPREADSHEET_ERROR.test(text)) return this.fail(field, `${text} is a spreadsheet's error`);
+    return text.normalize('NFC').replace(/\r\n?/g, '\n');
+  }
+
+  required(field: Field): string {
+    return this.optional(field) || this.fail(field, 'Must not be empty');
+  }
+
+  /** A list in JSON is taken as it is; a typed one is split. */
+  list(field: Field, split: (text: string) => string[]): string[] | undefined {
+    const text = this.optional(field);
+    if (text === undefined) return undefined;
+    const items = Array.isArray(this.row.cells[field]) ? text.split(';') : split(text);
+    return items.map(collapseSpaces).filter(Boolean);
+  }
+
+  origin(): Origin {
+    return {
+      place: this.row.place,
+      board: collapseSpaces(this.required('board')).toUpperCase(),
+      boardName: collapseSpaces(this.optional('boardName') ?? '') || undefined,
+      year: this.year(),
+    };
+  }
+
+  private year(): number {
+    const text = this.required('year');
+    // A spreadsheet may show 2024 as 2.024 or 2024,00.
+    const year = Number(/^(\d)[., ]?(\d{3})(?:[.,]0+)?$/.exec(text)?.slice(1).join(''));
+    if (!yearSchema.safeParse(year).success) {
+      const { minValue, maxValue } = yearSchema;
+      this.fail('year', `${quote(text)} is not a year from ${minValue} to ${maxValue}`);
+    }
+    return year;
+  }
+}

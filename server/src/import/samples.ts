@@ -1,0 +1,36 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { Db } from '../db/schema';
+import { withBankLocked } from './importFiles';
+import { applyPlan, makePlan } from './plan';
+import { readContent } from './readContent';
+
+// This code runs from server/src/import, or bundled from server/dist.
+const SAMPLES_FOLDER = path.join(import.meta.dirname.replace(/(src.import|dist)$/, ''), 'samples');
+
+const quietly = () => {};
+
+async function isEmpty(db: Db): Promise<boolean> {
+  return !(await db.selectFrom('boards').select('id').limit(1).executeTakeFirst());
+}
+
+async function sampleFiles(): Promise<string[]> {
+  const names = await readdir(SAMPLES_FOLDER, { recursive: true });
+  return names
+    .filter((name) => name.endsWith('.json'))
+    .sort()
+    .map((name) => path.join(SAMPLES_FOLDER, name));
+}
+
+/** Loads the sample questions and notices into a bank with no boards. True if it did. */
+export async function loadSamplesIfEmpty(db: Db): Promise<boolean> {
+  if (!(await isEmpty(db))) return false;
+  const content = await readContent(await sampleFiles(), quietly);
+  return withBankLocked(db, async (transaction) => {
+    // Another process may have started at the same moment.
+    if (!(await isEmpty(transaction))) return false;
+    await applyPlan(transaction, await makePlan(transaction, content), 1, quietly);
+    return true;
+  });
+}

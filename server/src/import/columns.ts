@@ -1,4 +1,4 @@
-import { fold } from '@exams/core';
+import { nameKey } from './identity';
 
 const optionNames = (letter: string) =>
   ['', 'alternative', 'alternativa', 'option', 'opção', 'letra'].map((word) => word + letter);
@@ -35,13 +35,9 @@ export interface Column {
   rank: number;
 }
 
-function spellingOf(name: string): string {
-  return fold(name).replace(/[^\p{L}\p{N}]/gu, '');
-}
-
 const COLUMNS = new Map<string, Column>(
   Object.entries(COLUMN_NAMES).flatMap(([field, names]) =>
-    names.map((name, rank) => [spellingOf(name), { field: field as Field, rank }] as const),
+    names.map((name, rank) => [nameKey(name), { field: field as Field, rank }] as const),
   ),
 );
 
@@ -49,7 +45,7 @@ const LONGEST_NAME = 40;
 
 /** Names ignore case, accents, spaces and punctuation. */
 export function columnNamed(name: string): Column | undefined {
-  return name.length > LONGEST_NAME ? undefined : COLUMNS.get(spellingOf(name));
+  return name.length > LONGEST_NAME ? undefined : COLUMNS.get(nameKey(name));
 }
 
 export type Kind = 'questions' | 'notices';

@@ -10,17 +10,36 @@ export interface QuestionKeys {
 
 type Identified = Pick<ImportedQuestion, 'board' | 'year' | 'examName' | 'importId' | 'statement'>;
 
+/** `Cespe/UnB` and `CESPE-UnB.` are one board, as `Alternativa_A` and `alternativa a` are one column. */
+export function nameKey(name: string): string {
+  return fold(name).replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+/** Word processors curl quotation marks and stretch dashes unasked. */
+function plainPunctuation(text: string): string {
+  return text
+    .normalize('NFC')
+    .replace(/[“”]/g, '"')
+    .replace(/[‘’]/g, "'")
+    .replace(/[\u2010-\u2015]/g, '-');
+}
+
+/** Punctuation still parts numbers, so that `1/12` is not `11/2`. */
+function titleKey(title: string): string {
+  return collapseSpaces(fold(title).replace(/\p{P}/gu, ' '));
+}
+
 /** What makes two rows the same question. The text keeps its case, since `Aa` is not `aa`. */
 export function questionKeys(question: Identified & { options: Option[] }): QuestionKeys {
   const { board, year, examName, importId, statement, options } = question;
-  const exam = `${fold(board)}\n${year}\n${fold(examName)}`;
+  const exam = `${nameKey(board)}\n${year}\n${titleKey(examName)}`;
   const texts = [statement, ...options.map(({ letter, text }) => letter + text)];
   return {
     id: importId === null ? undefined : `${exam}\n${importId}`,
-    text: `${exam}\n${texts.map(collapseSpaces).join('\n').normalize('NFC')}`,
+    text: `${exam}\n${plainPunctuation(texts.map(collapseSpaces).join('\n'))}`,
   };
 }
 
 export function noticeKey(notice: Pick<ImportedNotice, 'board' | 'year' | 'title'>): string {
-  return `${fold(notice.board)}\n${notice.year}\n${fold(notice.title)}`;
+  return `${nameKey(notice.board)}\n${notice.year}\n${titleKey(notice.title)}`;
 }

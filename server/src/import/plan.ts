@@ -1,7 +1,6 @@
-import { fold } from '@exams/core';
-
 import type { Db, Flag } from '../db/schema';
 import type { Changes } from './changes';
+import { nameKey } from './identity';
 import { planBoards, type BoardChanges } from './planBoards';
 import { planNotices, type NoticeValues } from './planNotices';
 import { planQuestions, type QuestionValues } from './planQuestions';
@@ -36,10 +35,10 @@ async function saveBoards(db: Db, { ids, inserts, renames }: BoardChanges, sampl
   }
   for (const board of inserts) {
     const insert = db.insertInto('boards').values({ ...board, sample });
-    ids.set(fold(board.acronym), (await insert.returning('id').executeTakeFirstOrThrow()).id);
+    ids.set(nameKey(board.acronym), (await insert.returning('id').executeTakeFirstOrThrow()).id);
   }
   return (acronym: string) => {
-    const id = ids.get(fold(acronym));
+    const id = ids.get(nameKey(acronym));
     if (id === undefined) throw new Error(`The board ${acronym} was not planned.`);
     return id;
   };

@@ -1,12 +1,11 @@
-import { fold } from '@exams/core';
-
 import type { Db } from '../db/schema';
 import type { Remark } from './faults';
+import { nameKey } from './identity';
 import type { Content } from './readContent';
 import type { Origin } from './rowChecker';
 
 export interface BoardChanges {
-  /** The stored boards' ids, by folded acronym. */
+  /** The stored boards' ids, by `nameKey`. */
   ids: Map<string, number>;
   inserts: { acronym: string; name: string }[];
   renames: { id: number; name: string }[];
@@ -17,7 +16,7 @@ export interface BoardChanges {
 function mentionedBoards({ questions, notices }: Content): Map<string, Origin> {
   const boards = new Map<string, Origin>();
   for (const row of [...questions.filter(({ correctLetter }) => correctLetter), ...notices]) {
-    const key = fold(row.board);
+    const key = nameKey(row.board);
     const earlier = boards.get(key);
     if (!earlier || (row.boardName && !earlier.boardName)) boards.set(key, row);
   }
@@ -26,7 +25,7 @@ function mentionedBoards({ questions, notices }: Content): Map<string, Origin> {
 
 export async function planBoards(db: Db, content: Content): Promise<BoardChanges> {
   const rows = await db.selectFrom('boards').selectAll().execute();
-  const stored = new Map(rows.map((row) => [fold(row.acronym), row]));
+  const stored = new Map(rows.map((row) => [nameKey(row.acronym), row]));
   const ids = new Map(Array.from(stored, ([key, { id }]) => [key, id]));
   const changes: BoardChanges = { ids, inserts: [], renames: [], notes: [] };
 

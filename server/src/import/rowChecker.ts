@@ -1,7 +1,8 @@
-import { collapseSpaces, trimmedText, yearSchema } from '@exams/core';
+import { collapseSpaces, fold, trimmedText, yearSchema } from '@exams/core';
 
 import type { Field } from './columns';
 import { quote } from './faults';
+import { nameKey } from './identity';
 import type { Row } from './rows';
 
 const upTo = (max: number) => trimmedText({ min: 0, max });
@@ -18,6 +19,8 @@ const LENGTHS: Partial<Record<Field, typeof NAME>> = {
   sourceRef: upTo(2000),
 };
 
+/** As in `c\ufffdlula` and `cÃ©lula`. */
+const GARBLED_LETTER = /\ufffd|Ã[¡¢£§©ª³µº]/;
 const SPREADSHEET_ERROR = /^#(?:NOME\?|NAME\?|REF!|VALOR!|VALUE!|DIV\/0!|N[ÚU]M!|N\/[AD])$/;
 
 /** What questions and notices have in common. */
@@ -58,7 +61,8 @@ export class RowChecker {
     const given = typeof cell === 'string' ? cell : cell.join(';');
     const { data: text, error } = (LENGTHS[field] ?? PROSE).safeParse(given);
     if (error) return this.fail(field, error.issues.map(({ message }) => message).join('. '));
-    if (text.includes('\ufffd')) return this.fail(field, 'Holds \ufffd, a letter lost in saving');
+    const garbled = GARBLED_LETTER.exec(text)?.[0];
+    if (garbled) return this.fail(field, `Holds ${garbled}, a letter spoiled by a wrong encoding`);
     if (SPREADSHEET_ERROR.test(text)) return this.fail(field, `${text} is a spreadsheet's error`);
     return text.normalize('NFC').replace(/\r\n?/g, '\n');
   }
@@ -78,16 +82,22 @@ export class RowChecker {
   origin(): Origin {
     return {
       place: this.row.place,
-      board: collapseSpaces(this.required('board')).toUpperCase(),
+      board: this.board(),
       boardName: collapseSpaces(this.optional('boardName') ?? '') || undefined,
       year: this.year(),
     };
   }
 
+  private board(): string {
+    const text = collapseSpaces(this.required('board').normalize('NFKC'));
+    if (nameKey(text) === '') this.fail('board', `${quote(text)} is not an acronym`);
+    return text.replace(/^([^.]*)\.$/, '$1').toUpperCase();
+  }
+
   private year(): number {
     const text = this.required('year');
     // A spreadsheet may show 2024 as 2.024 or 2024,00.
-    const year = Number(/^(\d)[., ]?(\d{3})(?:[.,]0+)?$/.exec(text)?.slice(1).join(''));
+    const year = Number(/^(\d)[., ]?(\d{3})(?:[.,]0+)?$/.exec(fold(text))?.slice(1).join(''));
     if (!yearSchema.safeParse(year).success) {
       const { minValue, maxValue } = yearSchema;
       this.fail('year', `${quote(text)} is not a year from ${minValue} to ${maxValue}`);

@@ -16,7 +16,7 @@ function evenCharacters(text: string): string {
   return text
     .normalize('NFC')
     .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
-    .replace(/\u00ad(?: *\n)?|[\u200b\u2060\ufeff]/g, '')
+    .replace(/\u00ad(?: *\n)?|[\u200b\u2060\ufeff]|(?![\n\t])\p{Cc}/gu, '')
     .replace(/[\u2010\u2011]/g, '-')
     .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ');
 }

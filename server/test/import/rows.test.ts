@@ -103,7 +103,12 @@ test('every bad row is listed with each of its causes', async () => {
     [{ options: [{ letter: 'V', text: 'x' }] }, 'options: "V" is not A to E.'],
     [{ options: options(0.5, 2) }, 'option A: Must be text, in quotation marks.'],
     [{ statement: 'a\0b' }, 'statement: Holds a character that is not text.'],
-    [{ statement: 'c\ufffdlula' }, 'statement: Holds \ufffd, a letter lost in saving.'],
+    [
+      { statement: 'c\ufffdlula' },
+      'statement: Holds \ufffd, a letter spoiled by a wrong encoding.',
+    ],
+    [{ area: 'GenÃ©tica' }, 'area: Holds Ã©, a letter spoiled by a wrong encoding.'],
+    [{ board: '-' }, 'board: "-" is not an acronym.'],
     [{ statement: 'a'.repeat(20_001) }, 'statement: Must have at most 20000 characters.'],
   ];
   const file = jsonFile(...cases.map(([changes]) => question(changes)), question());
@@ -121,6 +126,12 @@ describe('a question that comes twice', () => {
       'Genótipo aa?',
     ]);
     expect(content.repeats.questions).toBe(1);
+  });
+
+  test('is skipped whatever a word processor did to its punctuation', async () => {
+    const plain = question({ board: 'A/B.', examName: 'Nível 1 - manhã', statement: 'O "pH"?' });
+    const curled = question({ board: 'a-b', examName: 'Nível 1 – Manhã.', statement: 'O “pH”?' });
+    expect(await questionsIn(jsonFile(plain, curled))).toMatchObject([{ board: 'A/B' }]);
   });
 
   test('is refused when the rows disagree', async () => {

@@ -49,8 +49,13 @@ export default defineConfig(
     },
   },
   {
+    // React's and Expo's rules do not apply to code that runs in Node.
     files: ['core/**', 'server/**', 'e2e/**', 'bench/**', 'scripts/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: {
+      'react-hooks/rules-of-hooks': 'off',
+      'expo/no-dynamic-env-var': 'off',
+      'expo/no-env-var-destructuring': 'off',
+    },
   },
   keepApart('app', ['server']),
   keepApart('server', ['app']),

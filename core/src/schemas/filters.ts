@@ -23,7 +23,7 @@ export function termProblem(term: string): Problem | null {
   return textProblem(term, LIMITS.term) ?? (fold(term) === '' ? { code: 'invalid_text' } : null);
 }
 
-function termCountProblem({ length }: string[]): Problem | null {
+export function termCountProblem({ length }: string[]): Problem | null {
   const { max } = LIMITS.termsPerFilter;
   if (length === 0) return { code: 'no_terms' };
   return length > max ? { code: 'too_many_terms', max, excess: length - max } : null;

@@ -1,0 +1,7 @@
+import './src/lib/polyfills';
+
+import { registerRootComponent } from 'expo';
+
+import { Root } from './src/Root';
+
+registerRootComponent(Root);

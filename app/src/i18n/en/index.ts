@@ -1,0 +1,9 @@
+import { account } from './account';
+import { common } from './common';
+import { contact } from './contact';
+import { filters } from './filters';
+import { progress } from './progress';
+import { search } from './search';
+import { study } from './study';
+
+export const en = { ...account, ...common, ...contact, ...filters, ...progress, ...study, search };

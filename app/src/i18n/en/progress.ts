@@ -1,0 +1,26 @@
+export const progress = {
+  attempts: {
+    types: { practice: 'Practice', mock: 'Mock test' },
+    empty: 'No attempts yet — practise or sit a mock test',
+    open: 'In progress',
+    continue: 'Continue',
+    discard: 'Discard',
+    discardTitle: 'Discard this mock test?',
+    discardBody: 'Its choices are thrown away, and count neither as right nor as wrong.',
+  },
+  reports: {
+    overall: 'Overall accuracy',
+    correctOf_one: '{{correct, number}} of {{count, number}} answer',
+    correctOf_other: '{{correct, number}} of {{count, number}} answers',
+    noAnswers: 'No answers yet',
+    chart: 'Accuracy per day, last {{days}} days',
+    chartEmpty: 'No answers in these days',
+    areas: 'By area',
+    areasHint: 'Tap an area to see it in the figure and the chart above.',
+    allAreas: 'Show all areas',
+    available: 'Available',
+    solved: 'Solved',
+    correct: 'Correct',
+    accuracy: 'Accuracy',
+  },
+};

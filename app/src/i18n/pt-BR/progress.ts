@@ -1,0 +1,28 @@
+import type { progress as english } from '../en/progress';
+
+export const progress: typeof english = {
+  attempts: {
+    types: { practice: 'Prática', mock: 'Simulado' },
+    empty: 'Nenhuma tentativa ainda — pratique ou faça um simulado',
+    open: 'Em andamento',
+    continue: 'Continuar',
+    discard: 'Descartar',
+    discardTitle: 'Descartar este simulado?',
+    discardBody: 'As marcações são apagadas e não contam como acerto nem como erro.',
+  },
+  reports: {
+    overall: 'Aproveitamento geral',
+    correctOf_one: '{{correct, number}} de {{count, number}} resposta',
+    correctOf_other: '{{correct, number}} de {{count, number}} respostas',
+    noAnswers: 'Nenhuma resposta ainda',
+    chart: 'Acertos por dia, últimos {{days}} dias',
+    chartEmpty: 'Nenhuma resposta nestes dias',
+    areas: 'Por área',
+    areasHint: 'Toque em uma área para vê-la no número e no gráfico acima.',
+    allAreas: 'Mostrar todas as áreas',
+    available: 'Disponíveis',
+    solved: 'Resolvidas',
+    correct: 'Certas',
+    accuracy: 'Acertos',
+  },
+};

@@ -1,0 +1,37 @@
+import { useEffect, useRef, type FocusEvent, type KeyboardEvent, type RefObject } from 'react';
+
+/** react-native-web presses only buttons with Space, where radios and checkboxes expect it too. */
+export function spaceKeyProps(press: () => void) {
+  return {
+    onKeyDown(event: KeyboardEvent) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      press();
+    },
+  };
+}
+
+/** Moves focus into a dialog as it opens, and closes it on Escape. */
+export function useDialogFocus(dialog: RefObject<HTMLElement | null>, close: () => void): void {
+  useEffect(() => dialog.current?.focus({ preventScroll: true }), [dialog]);
+  useEffect(() => {
+    const closeOnEscape = ({ key }: { key: string }) => key === 'Escape' && close();
+    // Captured, because react-native-web's text fields stop their key events.
+    document.addEventListener('keydown', closeOnEscape, true);
+    return () => document.removeEventListener('keydown', closeOnEscape, true);
+  }, [close]);
+}
+
+/** Takes a covered view out of the keyboard's reach, and gives its focus back afterwards. */
+export function useCoveredProps(covered: boolean) {
+  const lastFocused = useRef<HTMLElement>(null);
+  useEffect(() => {
+    if (!covered) lastFocused.current?.focus({ preventScroll: true });
+  }, [covered]);
+  return {
+    inert: covered,
+    onFocus({ target }: FocusEvent<HTMLElement>) {
+      lastFocused.current = target;
+    },
+  };
+}

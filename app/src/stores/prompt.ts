@@ -1,0 +1,32 @@
+import { create } from 'zustand';
+
+import type { ButtonLook } from '../components/ActionButton';
+import { rootNavigation } from '../navigation/rootNavigation';
+
+export interface Prompt {
+  title: string;
+  body: string;
+  choices: { label: string; look: ButtonLook; testID: string; onChoose: () => void }[];
+  /** Words for the button that does nothing, where "Cancel" would be unclear. */
+  dismissLabel?: string;
+}
+
+export const usePrompt = create<{ prompt: Prompt | null }>(() => ({ prompt: null }));
+
+/** Opens the app's one confirmation dialog. */
+export function askFirst(prompt: Prompt): void {
+  usePrompt.setState({ prompt });
+  rootNavigation.navigate('Prompt');
+}
+
+export function askBeforeLoss(
+  words: { title: string; body: string; label: string },
+  onChoose: () => void,
+): void {
+  const { title, body, label } = words;
+  askFirst({
+    title,
+    body,
+    choices: [{ label, look: 'danger', testID: 'prompt-confirm', onChoose }],
+  });
+}

@@ -1,0 +1,76 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { corner, space, TOUCH_SIZE } from '../config/metrics';
+import { palette, tones, type Tone } from '../config/palette';
+import { Icon, type IconName } from './Icon';
+import { Tappable, type TappableProps } from './Tappable';
+import { Type } from './Type';
+
+const LOOKS = {
+  solid: { ground: palette.primary, edge: palette.primary, tone: 'inverse' },
+  outline: { ground: palette.card, edge: palette.primary, tone: 'primary' },
+  danger: { ground: palette.card, edge: palette.wrongInk, tone: 'wrong' },
+  quiet: { ground: 'transparent', edge: 'transparent', tone: 'primary' },
+  disabled: { ground: palette.line, edge: palette.line, tone: 'muted' },
+} satisfies Record<string, { ground: string; edge: string; tone: Tone }>;
+
+export type ButtonLook = Exclude<keyof typeof LOOKS, 'disabled'>;
+
+interface Props extends TappableProps {
+  label: string;
+  look?: ButtonLook;
+  icon?: IconName;
+  /** Shows the icon alone; the label is still read out. */
+  iconOnly?: boolean;
+  busy?: boolean;
+  /** Takes the spare width of its row. */
+  grow?: boolean;
+}
+
+export function ActionButton(props: Props) {
+  const { label, look = 'solid', icon, iconOnly, busy, grow, disabled, style, ...tappable } = props;
+  const { ground, edge, tone } = LOOKS[disabled && !busy ? 'disabled' : look];
+  return (
+    <Tappable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      style={[
+        styles.button,
+        { backgroundColor: ground, borderColor: edge },
+        iconOnly && styles.iconOnly,
+        grow && styles.grow,
+        style,
+      ]}
+      {...tappable}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={tones[tone]} />
+      ) : (
+        icon && <Icon name={icon} tone={tone} />
+      )}
+      {!iconOnly && (
+        <Type variant="strong" tone={tone} centered style={styles.label}>
+          {label}
+        </Type>
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH_SIZE + space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: corner.control,
+    borderWidth: 1.5,
+  },
+  iconOnly: { paddingHorizontal: space.xl },
+  grow: { flex: 1 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { corner, PAGE_PADDING, space, TOUCH_SIZE } from '../config/metrics';
+import { palette } from '../config/palette';
+import { wordError } from '../lib/errorWording';
+import { ActionButton } from './ActionButton';
+import { MessagePanel } from './MessagePanel';
+
+export interface Loadable<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => unknown;
+}
+
+export function Placeholder({ blocks = 3 }: { blocks?: number }) {
+  const { t } = useTranslation();
+  return (
+    <View role="progressbar" aria-label={t('loading')} style={styles.placeholder}>
+      {Array.from({ length: blocks }, (_, index) => (
+        <View key={index} style={styles.block} />
+      ))}
+    </View>
+  );
+}
+
+export function LoadFailure({ error, onRetry }: { error: Error; onRetry: () => unknown }) {
+  const { t } = useTranslation();
+  return (
+    <MessagePanel icon="alert-circle" title={t('errors.loadFailed')} body={wordError(error)}>
+      <ActionButton look="outline" label={t('actions.retry')} onPress={onRetry} />
+    </MessagePanel>
+  );
+}
+
+interface Props<Data> {
+  query: Loadable<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** A query's data once it is there, and its loading or failed state until then. */
+export function Loaded<Data>({ query, children }: Props<Data>) {
+  if (query.data !== undefined) return children(query.data);
+  return query.error ? (
+    <LoadFailure error={query.error} onRetry={query.refetch} />
+  ) : (
+    <Placeholder />
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { gap: space.md, padding: PAGE_PADDING },
+  block: { height: TOUCH_SIZE * 2, borderRadius: corner.card, backgroundColor: palette.line },
+});

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '../config/metrics';
+import type { IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { Type } from './Type';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  body?: string;
+  /** What to do next. */
+  children?: ReactNode;
+}
+
+/** Stands where content would: an empty list, a failed load, a crash. */
+export function MessagePanel({ icon, title, body, children }: Props) {
+  return (
+    <View style={styles.panel}>
+      <IconDisc name={icon} size="xl" />
+      <Type variant="strong" centered>
+        {title}
+      </Type>
+      {body && (
+        <Type variant="small" tone="muted" centered>
+          {body}
+        </Type>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.xxl,
+  },
+});

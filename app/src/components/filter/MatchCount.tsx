@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { wordError } from '../../lib/errorWording';
+import type { Loadable } from '../Loaded';
+import { Type } from '../Type';
+
+/** The live count of a filter, or `pending` while it is not complete enough to count. */
+export function MatchCount({ count, pending }: { count: Loadable<number>; pending?: string }) {
+  const { t } = useTranslation();
+
+  function words(): string {
+    if (pending) return pending;
+    if (count.data === undefined)
+      return count.error ? wordError(count.error) : t('filter.counting');
+    return count.data === 0 ? t('filter.noMatch') : t('filter.matches', { count: count.data });
+  }
+
+  const tone = count.data === 0 || count.error ? 'wrong' : count.data ? 'plain' : 'muted';
+  return (
+    <Type testID="match-count" aria-live="polite" variant="label" tone={tone} centered>
+      {words()}
+    </Type>
+  );
+}

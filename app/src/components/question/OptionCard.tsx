@@ -1,0 +1,114 @@
+import type { Option, Question } from '@exams/core';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { corner, space, TOUCH_SIZE } from '../../config/metrics';
+import { palette } from '../../config/palette';
+import { Icon } from '../Icon';
+import { SearchableOption } from '../search/SearchableOption';
+import { Tappable } from '../Tappable';
+import { Type } from '../Type';
+
+const LOOKS = {
+  idle: { edge: palette.line, ground: palette.card, strip: palette.well, disc: palette.card },
+  chosen: {
+    edge: palette.primary,
+    ground: palette.primaryFaint,
+    strip: palette.primarySoft,
+    disc: palette.primary,
+  },
+  right: {
+    edge: palette.right,
+    ground: palette.rightFaint,
+    strip: palette.rightSoft,
+    disc: palette.rightInk,
+  },
+  wrong: {
+    edge: palette.wrong,
+    ground: palette.wrongFaint,
+    strip: palette.wrongSoft,
+    disc: palette.wrongInk,
+  },
+};
+
+interface Props {
+  question: Question;
+  option: Option;
+  chosen: boolean;
+  verdict?: 'right' | 'wrong';
+  /** Absent where the option can no longer be chosen. */
+  onChoose?: () => void;
+}
+
+/** The letter, and any part of the card that is not text, chooses. The text opens the search. */
+export function OptionCard({ question, option, chosen, verdict, onChoose }: Props) {
+  const { t } = useTranslation();
+  const { letter } = option;
+  const look = LOOKS[verdict ?? (chosen ? 'chosen' : 'idle')];
+  const idle = look === LOOKS.idle;
+  return (
+    <View
+      testID={`option-${letter}`}
+      style={[styles.card, { borderColor: look.edge, backgroundColor: look.ground }]}
+    >
+      {onChoose && (
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onChoose} />
+      )}
+      <Tappable
+        testID={`option-${letter}-radio`}
+        role="radio"
+        aria-checked={chosen}
+        aria-label={t(verdict ? `question.${verdict}Option` : 'question.option', { letter })}
+        disabled={!onChoose}
+        onPress={() => onChoose?.()}
+        style={[styles.strip, { backgroundColor: look.strip }]}
+      >
+        <View
+          style={[
+            styles.disc,
+            { backgroundColor: look.disc, borderColor: idle ? palette.outline : look.disc },
+          ]}
+        >
+          <Type variant="label" tone={idle ? 'plain' : 'inverse'}>
+            {letter}
+          </Type>
+        </View>
+      </Tappable>
+      <View style={styles.text}>
+        <SearchableOption question={question} option={option} onChoose={onChoose} />
+      </View>
+      {verdict && (
+        <View style={styles.verdict}>
+          <Icon name={verdict === 'right' ? 'checkmark-circle' : 'close-circle'} tone={verdict} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: TOUCH_SIZE + space.md,
+    flexDirection: 'row',
+    borderRadius: corner.option,
+    borderWidth: 1.5,
+    overflow: 'hidden',
+  },
+  strip: { justifyContent: 'center', paddingHorizontal: space.md, outlineOffset: -space.xs },
+  disc: {
+    minWidth: space.xxxl,
+    minHeight: space.xxxl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.pill,
+    borderWidth: 1.5,
+  },
+  text: {
+    flex: 1,
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    pointerEvents: 'box-none',
+  },
+  verdict: { justifyContent: 'center', paddingRight: space.md },
+});

@@ -1,0 +1,49 @@
+import type { Question } from '@exams/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '../../config/metrics';
+import { useOffline } from '../../stores/connection';
+import { Type } from '../Type';
+import { OptionCard } from './OptionCard';
+
+interface Props {
+  question: Question;
+  chosenLetter?: string | null;
+  /** Given once the answer may be shown. */
+  revealedKey?: string;
+  onChoose?: (letter: string) => void;
+}
+
+/** A question's options, and under them the reference to where it came from. */
+export function OptionList({ question, chosenLetter, revealedKey, onChoose }: Props) {
+  const { t } = useTranslation();
+  const choose = useOffline() ? undefined : onChoose;
+
+  function verdictOf(letter: string) {
+    if (letter === revealedKey) return 'right';
+    return revealedKey && letter === chosenLetter ? 'wrong' : undefined;
+  }
+
+  return (
+    <>
+      <View role="radiogroup" aria-label={t('question.options')} style={styles.list}>
+        {question.options.map((option) => (
+          <OptionCard
+            key={option.letter}
+            question={question}
+            option={option}
+            chosen={option.letter === chosenLetter}
+            verdict={verdictOf(option.letter)}
+            onChoose={choose && (() => choose(option.letter))}
+          />
+        ))}
+      </View>
+      <Type testID="question-reference" variant="caption" tone="muted">
+        {question.sourceRef}
+      </Type>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: space.sm } });

@@ -1,0 +1,49 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '../components/Icon';
+import { space, TOUCH_SIZE } from '../config/metrics';
+import { palette } from '../config/palette';
+import { typeScale } from '../config/typeface';
+import { AccountScreen } from '../screens/AccountScreen';
+import { AttemptsScreen } from '../screens/attempts/AttemptsScreen';
+import { MenuScreen } from '../screens/menu/MenuScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
+import type { TabRoutes } from './routes';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const ICONS = {
+  Menu: 'grid',
+  Attempts: 'time',
+  Reports: 'stats-chart',
+  Account: 'person',
+} as const;
+
+export function MainTabs() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={({ route: { name } }) => ({
+        headerShown: false,
+        title: t(`tabs.${name}`),
+        tabBarButtonTestID: `tab-${name.toLowerCase()}`,
+        tabBarActiveTintColor: palette.primary,
+        tabBarInactiveTintColor: palette.inkMuted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: typeScale.caption,
+        tabBarStyle: { height: TOUCH_SIZE + space.md + insets.bottom },
+        tabBarIcon: ({ focused, color }) => (
+          <Icon name={focused ? ICONS[name] : `${ICONS[name]}-outline`} size="lg" color={color} />
+        ),
+      })}
+    >
+      <Tabs.Screen name="Menu" component={MenuScreen} />
+      <Tabs.Screen name="Attempts" component={AttemptsScreen} />
+      <Tabs.Screen name="Reports" component={ReportsScreen} />
+      <Tabs.Screen name="Account" component={AccountScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,32 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { useAccount } from '../stores/account';
+import { rootNavigation } from './rootNavigation';
+import { RootStack } from './RootStack';
+import { leaveSittingIfClosed, reopenSitting } from './sittingRoute';
+import { webAddresses } from './webAddresses';
+
+export function Screens() {
+  const { t, i18n } = useTranslation();
+  const accountId = useAccount((state) => state.session?.profile.id);
+
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = i18n.language;
+  }, [i18n.language]);
+
+  return (
+    <NavigationContainer
+      ref={rootNavigation}
+      linking={webAddresses}
+      documentTitle={{ formatter: () => t('appName') }}
+      onReady={reopenSitting}
+      onStateChange={leaveSittingIfClosed}
+    >
+      {/* The key drops every screen's state when the account changes. */}
+      <RootStack key={accountId} signedIn={accountId !== undefined} />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,38 @@
+import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
+import { Platform } from 'react-native';
+
+import { OVERLAYS, type StackRoutes } from './routes';
+
+const isOverlay = (name: string) => OVERLAYS.some((overlay) => overlay === name);
+
+/** Gives each screen an address and a history entry, so that a browser's Back and reload work. */
+export const webAddresses: LinkingOptions<StackRoutes> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  config: {
+    path: 'app',
+    initialRouteName: 'Tabs',
+    screens: {
+      SignIn: 'sign-in',
+      Tabs: { screens: { Menu: '', Attempts: 'attempts', Reports: 'reports', Account: 'account' } },
+      Practice: 'practice',
+      MockSetup: 'mock',
+      Mock: 'mock/:attemptId',
+      Results: 'results/:attemptId',
+      Favorites: 'favorites',
+      Mistakes: 'mistakes',
+      WordFilters: 'word-filters',
+      WordFilterEditor: 'word-filter/:wordFilterId?',
+      Notices: 'notices',
+      BoardRequest: 'board-request',
+      Talk: 'talk',
+      Support: 'support',
+    },
+  },
+  // An overlay keeps the address of the screen under it, which is what a reload should show.
+  getPathFromState(state, config) {
+    const inFront = state.routes.slice(0, (state.index ?? state.routes.length - 1) + 1);
+    const routes = inFront.filter(({ name }) => !isOverlay(name));
+    return getPathFromState({ routes, index: routes.length - 1 } as typeof state, config);
+  },
+};

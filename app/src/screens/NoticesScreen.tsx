@@ -1,0 +1,49 @@
+import type { Notice } from '@exams/core';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../components/Badge';
+import { TappableCard } from '../components/Card';
+import { Icon } from '../components/Icon';
+import { MessagePanel } from '../components/MessagePanel';
+import { Page } from '../components/Page';
+import { fill, Row } from '../components/Row';
+import { ShortList } from '../components/ShortList';
+import { StatusLine } from '../components/StatusLine';
+import { Type } from '../components/Type';
+import { useNotices } from '../hooks/useNotices';
+import { joinFacts } from '../lib/formatting';
+import { openTextSearch } from '../stores/search';
+
+function NoticeCard({ notice }: { notice: Notice }) {
+  const { boardAcronym, year, title, subjects } = notice;
+  return (
+    <TappableCard testID="notice-card" onPress={() => openTextSearch(`${title} ${boardAcronym}`)}>
+      <Row>
+        <Row style={fill}>
+          <Badge text={joinFacts(boardAcronym, year)} />
+        </Row>
+        <Icon name="search" tone="primary" />
+      </Row>
+      <Type variant="strong">{title}</Type>
+      {subjects.length > 0 && (
+        <Type variant="small" tone="muted">
+          {joinFacts(...subjects)}
+        </Type>
+      )}
+    </TappableCard>
+  );
+}
+
+export function NoticesScreen() {
+  const { t } = useTranslation();
+  return (
+    <Page title={t('titles.notices')}>
+      <ShortList
+        query={useNotices()}
+        header={<StatusLine icon="search" text={t('notices.hint')} />}
+        renderItem={(notice) => <NoticeCard notice={notice} />}
+        empty={<MessagePanel icon="megaphone" title={t('notices.empty')} />}
+      />
+    </Page>
+  );
+}

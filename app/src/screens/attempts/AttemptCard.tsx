@@ -1,0 +1,102 @@
+import { accuracyOf, type Attempt } from '@exams/core';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/ActionButton';
+import { Badge } from '../../components/Badge';
+import { Card, TappableCard } from '../../components/Card';
+import { IconDisc } from '../../components/IconDisc';
+import { fill, Row } from '../../components/Row';
+import { Type } from '../../components/Type';
+import { discardMock } from '../../hooks/useAttempts';
+import { useTask } from '../../hooks/useTask';
+import { attemptScope, formatMoment, formatPercent } from '../../lib/formatting';
+import { askBeforeLoss } from '../../stores/prompt';
+
+interface Props {
+  attempt: Attempt;
+}
+
+function Description({ attempt }: Props) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <IconDisc name={attempt.type === 'mock' ? 'document-text' : 'book'} />
+      <View style={fill}>
+        <Type variant="strong">{t(`attempts.types.${attempt.type}`)}</Type>
+        <Type variant="caption" tone="muted" numberOfLines={2}>
+          {attemptScope(attempt)}
+        </Type>
+        <Type variant="caption" tone="muted">
+          {formatMoment(attempt.finishedAt ?? attempt.startedAt)}
+        </Type>
+      </View>
+    </>
+  );
+}
+
+function OpenMockCard({ attempt }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: attemptId, size, blank } = attempt;
+  const discard = useTask(() => discardMock(attemptId));
+  const label = t('attempts.discard');
+  const askToDiscard = () =>
+    askBeforeLoss(
+      { title: t('attempts.discardTitle'), body: t('attempts.discardBody'), label },
+      discard.start,
+    );
+
+  return (
+    <Card testID="attempt-card">
+      <Row>
+        <Description attempt={attempt} />
+        <Badge text={t('attempts.open')} />
+      </Row>
+      <Type variant="small">{t('mock.answered', { answered: size - blank, size })}</Type>
+      <Row>
+        <ActionButton
+          testID="attempt-discard"
+          grow
+          look="danger"
+          label={label}
+          busy={discard.busy}
+          onPress={askToDiscard}
+        />
+        <ActionButton
+          testID="attempt-continue"
+          grow
+          label={t('attempts.continue')}
+          onPress={() => navigation.navigate('Mock', { attemptId })}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function AttemptCard({ attempt }: Props) {
+  const navigation = useNavigation();
+  const { id: attemptId, correct, total } = attempt;
+  if (attempt.type === 'mock' && attempt.status === 'in_progress') {
+    return <OpenMockCard attempt={attempt} />;
+  }
+  return (
+    <TappableCard
+      testID="attempt-card"
+      onPress={() => navigation.navigate('Results', { attemptId })}
+    >
+      <Row>
+        <Description attempt={attempt} />
+        <View style={styles.score}>
+          <Type variant="heading">{`${correct} / ${total}`}</Type>
+          <Type variant="small" tone="muted">
+            {formatPercent(accuracyOf(correct, total))}
+          </Type>
+        </View>
+      </Row>
+    </TappableCard>
+  );
+}
+
+const styles = StyleSheet.create({ score: { alignItems: 'flex-end' } });

@@ -1,0 +1,62 @@
+import type { Summary } from '@exams/core';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { openFilterSheet } from '../../components/filter/FilterButton';
+import { Icon } from '../../components/Icon';
+import { fill, Row } from '../../components/Row';
+import { Tappable } from '../../components/Tappable';
+import { Type } from '../../components/Type';
+import { corner, space, TOUCH_SIZE } from '../../config/metrics';
+import { bannerGradient, palette } from '../../config/palette';
+import { formatCount, formatPercent, NO_VALUE } from '../../lib/formatting';
+
+export function FilterBanner({ label, summary }: { label: string; summary?: Summary }) {
+  const { t } = useTranslation();
+  const figures = [
+    ['questions', summary && formatCount(summary.available)],
+    ['solved', summary && formatCount(summary.solved)],
+    ['accuracy', summary && formatPercent(summary.accuracy)],
+  ] as const;
+
+  return (
+    <LinearGradient colors={bannerGradient} start={[0, 0]} end={[1, 1]} style={styles.banner}>
+      <Tappable testID="menu-filter" onPress={openFilterSheet} style={styles.filter}>
+        <View style={fill}>
+          <Type variant="overline" tone="inverseMuted">
+            {t('filter.active')}
+          </Type>
+          <Type variant="heading" tone="inverse" numberOfLines={2}>
+            {label}
+          </Type>
+        </View>
+        <Icon name="options-outline" size="lg" tone="inverse" />
+      </Tappable>
+      <Row style={styles.figures}>
+        {figures.map(([name, value], index) => (
+          <View key={name} style={[fill, index > 0 && styles.divided]}>
+            <Type variant="overline" tone="inverseMuted" centered>
+              {t(`menu.${name}`)}
+            </Type>
+            <Type testID={`summary-${name}`} variant="title" tone="inverse" centered>
+              {value ?? NO_VALUE}
+            </Type>
+          </View>
+        ))}
+      </Row>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { gap: space.md, paddingVertical: space.lg, borderRadius: corner.card },
+  filter: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xl,
+  },
+  figures: { gap: 0, paddingHorizontal: space.xs },
+  divided: { borderLeftWidth: 1, borderColor: palette.onPrimaryLine },
+});

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/ActionButton';
+import { Page, PageScroll } from '../../components/Page';
+import { space } from '../../config/metrics';
+import { useActiveFilter } from '../../hooks/useActiveFilter';
+import { useStartPractice } from '../../hooks/useStartPractice';
+import { useSummary } from '../../hooks/useSummary';
+import { FilterBanner } from './FilterBanner';
+import { MenuTile } from './MenuTile';
+
+export function MenuScreen() {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { filter, label } = useActiveFilter();
+  const summary = useSummary(filter).data;
+  const counts: Record<string, number | undefined> = {
+    favorites: summary?.favorites,
+    mistakes: summary?.mistakes,
+  };
+
+  const tiles = [
+    ['practice', 'practice', 'book', useStartPractice('filter')],
+    ['mock', 'mock', 'document-text', () => navigate('MockSetup')],
+    ['favorites', 'favorites', 'star', () => navigate('Favorites')],
+    ['mistakes', 'mistakes', 'refresh-circle', () => navigate('Mistakes')],
+    ['word-filters', 'wordFilters', 'pricetags', () => navigate('WordFilters')],
+    ['notices', 'notices', 'megaphone', () => navigate('Notices')],
+    ['attempts', 'attempts', 'time', () => navigate('Tabs', { screen: 'Attempts' })],
+    ['reports', 'reports', 'stats-chart', () => navigate('Tabs', { screen: 'Reports' })],
+    ['board-request', 'boardRequest', 'add-circle', () => navigate('BoardRequest')],
+    ['talk', 'talk', 'chatbubbles', () => navigate('Talk')],
+  ] as const;
+
+  return (
+    <Page first inTabs title={t('appName')}>
+      <PageScroll>
+        <FilterBanner label={label} summary={summary} />
+        <View style={styles.grid}>
+          {tiles.map(([id, title, icon, open]) => (
+            <MenuTile
+              key={id}
+              testID={`menu-${id}`}
+              icon={icon}
+              label={t(`titles.${title}`)}
+              count={counts[id]}
+              onPress={open}
+            />
+          ))}
+        </View>
+        <ActionButton
+          testID="menu-support"
+          look="outline"
+          icon="help-buoy-outline"
+          label={t('titles.support')}
+          onPress={() => navigate('Support')}
+        />
+      </PageScroll>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+});

@@ -1,0 +1,95 @@
+import { DEFAULT_MOCK_SIZE, LIMITS, mockSizeSchema } from '@exams/core';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import { ActionButton } from '../../components/ActionButton';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { ChipChoice } from '../../components/ChipChoice';
+import { ErrorLine } from '../../components/ErrorLine';
+import { ScopeCard } from '../../components/filter/ScopeCard';
+import { FormField } from '../../components/FormField';
+import { Page, PageScroll } from '../../components/Page';
+import { fill, Row } from '../../components/Row';
+import { StatusLine } from '../../components/StatusLine';
+import { Type } from '../../components/Type';
+import { useActiveFilter } from '../../hooks/useActiveFilter';
+import { useDrawMock } from '../../hooks/useAttempt';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useQuestionCount } from '../../hooks/useQuestionCount';
+import type { ScreenProps } from '../../navigation/routes';
+
+const USUAL_SIZES = ['10', '20', '50', '100'].map((size) => ({ value: size, label: size }));
+
+const setupSchema = z.object({
+  // Anything but digits becomes 0, which gets the same advice as any number out of range.
+  count: z
+    .string()
+    .transform((typed) => (/^\d{1,9}$/.test(typed.trim()) ? Number(typed) : 0))
+    .pipe(mockSizeSchema),
+});
+
+export function MockSetupScreen({ navigation }: ScreenProps<'MockSetup'>) {
+  const { t } = useTranslation();
+  const { filter, label } = useActiveFilter();
+  const available = useQuestionCount(filter).data;
+  const drawMock = useDrawMock();
+  const form = useCheckedForm({
+    schema: setupSchema,
+    initial: { count: `${DEFAULT_MOCK_SIZE}` },
+    send: async ({ count }) => {
+      const mock = await drawMock(filter, count);
+      if (navigation.isFocused()) navigation.replace('Mock', { attemptId: mock.id });
+    },
+  });
+  const count = useWatch({ control: form.control, name: 'count' });
+
+  return (
+    <Page
+      title={t('titles.mock')}
+      footer={
+        <>
+          <ErrorLine text={available === 0 ? t('filter.noMatch') : form.failure} />
+          <ActionButton
+            testID="mock-start"
+            label={t('mock.start')}
+            disabled={available === 0}
+            busy={form.busy}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <PageScroll>
+        <ScopeCard testID="mock-filter" label={label} />
+        <Card>
+          <Row>
+            <Type variant="strong" style={fill}>
+              {t('mock.size')}
+            </Type>
+            {!!available && <Badge text={t('mock.available', { count: available })} />}
+          </Row>
+          <ChipChoice
+            label={t('mock.size')}
+            choices={USUAL_SIZES}
+            value={count}
+            onChoose={(size) => form.setValue('count', size, { shouldValidate: true })}
+          />
+          <FormField
+            testID="mock-count"
+            control={form.control}
+            name="count"
+            label={t('mock.otherSize', LIMITS.mockSize)}
+            inputMode="numeric"
+            selectTextOnFocus
+            onSubmitEditing={form.submit}
+          />
+          {!!available && Number(count) > available && (
+            <StatusLine icon="information-circle" text={t('mock.capped', { count: available })} />
+          )}
+        </Card>
+      </PageScroll>
+    </Page>
+  );
+}

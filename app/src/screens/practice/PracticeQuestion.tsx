@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '../../components/Badge';
+import { PageScroll } from '../../components/Page';
+import { ProgressBar } from '../../components/ProgressBar';
+import { OptionList } from '../../components/question/OptionList';
+import { SourceLine } from '../../components/question/SourceLine';
+import { StarButton } from '../../components/question/StarButton';
+import { fill, Row } from '../../components/Row';
+import { SearchableStatement } from '../../components/search/SearchableStatement';
+import { SearchHint } from '../../components/search/SearchHint';
+import { Type } from '../../components/Type';
+import { PAGE_PADDING } from '../../config/metrics';
+import { usePracticeItem, type PracticeItemProps } from './usePracticeItem';
+
+export function PracticeQuestion(props: PracticeItemProps) {
+  const { item, size } = props;
+  const { question, position } = item;
+  const { chosenLetter, verdict, choose } = usePracticeItem(props);
+  return (
+    <>
+      <View style={styles.heading}>
+        <Row>
+          <Type testID="practice-position" variant="strong">
+            {`${position} / ${size}`}
+          </Type>
+          <Row style={fill}>
+            <Badge text={question.area} />
+          </Row>
+          <StarButton question={question} />
+        </Row>
+        <ProgressBar done={position} size={size} />
+      </View>
+      <PageScroll>
+        <SourceLine question={question} />
+        <SearchableStatement question={question} />
+        <SearchHint />
+        <OptionList
+          question={question}
+          chosenLetter={chosenLetter}
+          revealedKey={verdict?.correctLetter}
+          onChoose={choose}
+        />
+      </PageScroll>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingHorizontal: PAGE_PADDING } });

@@ -1,0 +1,114 @@
+import type { Report } from '@exams/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { fill, Row } from '../../components/Row';
+import { Tappable } from '../../components/Tappable';
+import { Type } from '../../components/Type';
+import { space } from '../../config/metrics';
+import { palette } from '../../config/palette';
+import { formatCount, formatPercent, NO_VALUE } from '../../lib/formatting';
+
+type Area = Report['areas'][number];
+
+/** The accuracy sits beside the area's name, which leaves the row room on a small phone. */
+function AreaRow({
+  row,
+  selected,
+  onPress,
+}: {
+  row: Area;
+  selected: boolean;
+  onPress: () => void;
+}) {
+  const { t } = useTranslation();
+  const { correct, answered } = row;
+  const cells = [
+    ['available', formatCount(row.available)],
+    ['solved', formatCount(row.solved)],
+    ['correct', answered > 0 ? t('reports.correctOf', { correct, count: answered }) : NO_VALUE],
+  ] as const;
+
+  return (
+    <Tappable
+      testID="reports-area"
+      role="radio"
+      aria-checked={selected}
+      onPress={onPress}
+      style={[styles.row, selected && styles.selected]}
+    >
+      <Row>
+        <Type variant="strong" style={fill}>
+          {row.area}
+        </Type>
+        <Type testID="area-accuracy" variant="strong" tone="primary">
+          {formatPercent(row.accuracy)}
+        </Type>
+      </Row>
+      <Row wrap style={styles.cells}>
+        {cells.map(([name, value]) => (
+          <View key={name}>
+            <Type variant="caption" tone="muted">
+              {t(`reports.${name}`)}
+            </Type>
+            <Type testID={`area-${name}`} variant="small">
+              {value}
+            </Type>
+          </View>
+        ))}
+      </Row>
+    </Tappable>
+  );
+}
+
+interface Props {
+  areas: Area[];
+  selected: string | undefined;
+  onSelect: (area: string | undefined) => void;
+}
+
+export function AreaTable({ areas, selected, onSelect }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.table}>
+      <View style={styles.heading}>
+        <Row>
+          <Type role="heading" variant="heading" style={fill}>
+            {t('reports.areas')}
+          </Type>
+          <Type variant="caption" tone="muted">
+            {t('reports.accuracy')}
+          </Type>
+        </Row>
+        <Type variant="caption" tone="muted">
+          {t('reports.areasHint')}
+        </Type>
+      </View>
+      <View role="radiogroup" aria-label={t('reports.areas')}>
+        {areas.map((row) => (
+          <AreaRow
+            key={row.area}
+            row={row}
+            selected={row.area === selected}
+            onPress={() => onSelect(row.area === selected ? undefined : row.area)}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  table: { gap: 0, padding: 0, overflow: 'hidden' },
+  heading: { gap: space.xs, padding: space.lg },
+  row: {
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: palette.line,
+  },
+  selected: { backgroundColor: palette.primaryFaint },
+  cells: { columnGap: space.md },
+});

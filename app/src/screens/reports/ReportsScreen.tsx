@@ -1,0 +1,76 @@
+import { REPORT_DAYS, type Filter, type Report } from '@exams/core';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ScrollView } from 'react-native';
+
+import { ActionButton } from '../../components/ActionButton';
+import { Card } from '../../components/Card';
+import { ScopeCard } from '../../components/filter/ScopeCard';
+import { Loaded } from '../../components/Loaded';
+import { Page, PageScroll } from '../../components/Page';
+import { Type } from '../../components/Type';
+import { useActiveFilter } from '../../hooks/useActiveFilter';
+import { useReport } from '../../hooks/useReport';
+import { formatPercent } from '../../lib/formatting';
+import { AccuracyChart } from './AccuracyChart';
+import { AreaTable } from './AreaTable';
+
+function Headline({ report, area }: { report: Report; area?: string }) {
+  const { t } = useTranslation();
+  const { accuracy, correct, answered } = report.overall;
+  const chartTitle = t('reports.chart', { days: REPORT_DAYS });
+  return (
+    <>
+      <View>
+        <Type testID="reports-scope" variant="overline" tone="muted" centered>
+          {area ?? t('reports.overall')}
+        </Type>
+        <Type testID="reports-accuracy" variant="display" tone="primary" centered>
+          {formatPercent(accuracy)}
+        </Type>
+        <Type variant="small" tone="muted" centered>
+          {answered > 0
+            ? t('reports.correctOf', { correct, count: answered })
+            : t('reports.noAnswers')}
+        </Type>
+      </View>
+      <Type variant="label">{chartTitle}</Type>
+      <AccuracyChart days={report.days} title={chartTitle} />
+    </>
+  );
+}
+
+export function ReportsScreen() {
+  const { t } = useTranslation();
+  const { filter, label } = useActiveFilter();
+  const scroll = useRef<ScrollView>(null);
+  // A selection belongs to the filter it was made under: another may not have that area.
+  const [selection, setSelection] = useState<{ filter: Filter; area?: string }>();
+  const area = selection?.filter === filter ? selection.area : undefined;
+  const whole = useReport(filter);
+  const selected = useReport(filter, area);
+
+  function select(chosen: string | undefined): void {
+    setSelection({ filter, area: chosen });
+    scroll.current?.scrollTo({ y: 0 });
+  }
+
+  return (
+    <Page inTabs title={t('titles.reports')}>
+      <PageScroll ref={scroll}>
+        <ScopeCard testID="reports-filter" label={label} />
+        <Card>
+          <Loaded query={selected}>{(report) => <Headline report={report} area={area} />}</Loaded>
+          {area !== undefined && (
+            <ActionButton
+              look="quiet"
+              label={t('reports.allAreas')}
+              onPress={() => select(undefined)}
+            />
+          )}
+        </Card>
+        {whole.data && <AreaTable areas={whole.data.areas} selected={area} onSelect={select} />}
+      </PageScroll>
+    </Page>
+  );
+}

@@ -1,0 +1,94 @@
+import type { Attempt, VerdictFilter } from '@exams/core';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '../../components/ActionButton';
+import { ChipChoice } from '../../components/ChipChoice';
+import { MessagePanel } from '../../components/MessagePanel';
+import { Page } from '../../components/Page';
+import { PagedList } from '../../components/PagedList';
+import { Row } from '../../components/Row';
+import { space } from '../../config/metrics';
+import { countVerdicts, useResults } from '../../hooks/useResults';
+import type { ScreenProps } from '../../navigation/routes';
+import { ReviewedQuestion } from './ReviewedQuestion';
+import { ScoreCard } from './ScoreCard';
+
+const VERDICTS_BY_TYPE = {
+  practice: ['graded', 'correct', 'wrong'],
+  mock: ['graded', 'correct', 'wrong', 'blank'],
+} as const;
+
+interface OverviewProps {
+  attempt: Attempt;
+  verdict: VerdictFilter;
+  onChoose: (verdict: VerdictFilter) => void;
+}
+
+function Overview({ attempt, verdict, onChoose }: OverviewProps) {
+  const { t } = useTranslation();
+  const counts = countVerdicts(attempt);
+  return (
+    <View style={styles.overview}>
+      <ScoreCard attempt={attempt} />
+      <ChipChoice
+        testID="results-filter"
+        label={t('filter.mode')}
+        choices={VERDICTS_BY_TYPE[attempt.type].map((value) => ({
+          value,
+          label: `${t(`results.verdicts.${value}`)} ${counts[value]}`,
+        }))}
+        value={verdict}
+        onChoose={onChoose}
+      />
+    </View>
+  );
+}
+
+export function ResultsScreen({ navigation, route }: ScreenProps<'Results'>) {
+  const { t } = useTranslation();
+  const { attemptId } = route.params;
+  const [verdict, setVerdict] = useState<VerdictFilter>('graded');
+  const attempt = useResults(attemptId, 'graded').data?.pages[0];
+  const review = useResults(attemptId, verdict);
+
+  // Only a typed address can lead to the results of a mock that has none yet.
+  const ungraded = attempt?.type === 'mock' && attempt.status === 'in_progress';
+  useEffect(() => {
+    if (ungraded) navigation.replace('Mock', { attemptId });
+  }, [ungraded, navigation, attemptId]);
+
+  return (
+    <Page
+      title={t('titles.results')}
+      footer={
+        <Row>
+          <ActionButton
+            testID="results-attempts"
+            grow
+            look="outline"
+            label={t('titles.attempts')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Attempts' })}
+          />
+          <ActionButton
+            testID="results-menu"
+            grow
+            label={t('titles.menu')}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Menu' })}
+          />
+        </Row>
+      }
+    >
+      <PagedList
+        query={review}
+        keyOf={({ question }) => question.id}
+        renderItem={(item, index) => <ReviewedQuestion item={item} startsOpen={index === 0} />}
+        header={attempt && <Overview attempt={attempt} verdict={verdict} onChoose={setVerdict} />}
+        empty={<MessagePanel icon="file-tray-outline" title={t('results.none')} />}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ overview: { gap: space.md } });

@@ -1,0 +1,60 @@
+import { accuracyOf, type Attempt } from '@exams/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { Card } from '../../components/Card';
+import { Type } from '../../components/Type';
+import { space } from '../../config/metrics';
+import { palette } from '../../config/palette';
+import { attemptScope, formatMoment, formatPercent, joinFacts } from '../../lib/formatting';
+
+const SIDE = 128;
+const STROKE = 10;
+const RADIUS = (SIDE - STROKE) / 2;
+const AROUND = 2 * Math.PI * RADIUS;
+const RING = { cx: SIDE / 2, cy: SIDE / 2, r: RADIUS, fill: 'none', strokeWidth: STROKE };
+
+export function ScoreCard({ attempt }: { attempt: Attempt }) {
+  const { t } = useTranslation();
+  const accuracy = accuracyOf(attempt.correct, attempt.total);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.gauge}>
+        <View aria-hidden style={styles.ring}>
+          <Svg width={SIDE} height={SIDE}>
+            <Circle {...RING} stroke={palette.line} />
+            {!!accuracy && (
+              <Circle
+                {...RING}
+                stroke={palette.right}
+                strokeLinecap="round"
+                strokeDasharray={[(AROUND * accuracy) / 100, AROUND]}
+              />
+            )}
+          </Svg>
+        </View>
+        <Type testID="results-percent" variant="figure" maxFontSizeMultiplier={1.2}>
+          {formatPercent(accuracy)}
+        </Type>
+      </View>
+      <Type testID="results-score" variant="title">
+        {`${attempt.correct} / ${attempt.total}`}
+      </Type>
+      <Type variant="caption" tone="muted" centered>
+        {joinFacts(
+          t(`attempts.types.${attempt.type}`),
+          attemptScope(attempt),
+          formatMoment(attempt.finishedAt ?? attempt.startedAt),
+        )}
+      </Type>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: space.xs },
+  gauge: { width: SIDE, height: SIDE, alignItems: 'center', justifyContent: 'center' },
+  // A circle's stroke starts at three o'clock; a gauge starts at twelve.
+  ring: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+});

@@ -1,0 +1,85 @@
+import type { WordFilter } from '@exams/core';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ActionButton } from '../../components/ActionButton';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { MessagePanel } from '../../components/MessagePanel';
+import { Page } from '../../components/Page';
+import { fill, Row } from '../../components/Row';
+import { ShortList } from '../../components/ShortList';
+import { StatusLine } from '../../components/StatusLine';
+import { Type } from '../../components/Type';
+import { useTask } from '../../hooks/useTask';
+import { deleteWordFilter, useWordFilters } from '../../hooks/useWordFilters';
+import type { ScreenProps } from '../../navigation/routes';
+import { askBeforeLoss } from '../../stores/prompt';
+
+function WordFilterCard({ filter: { id, name, terms } }: { filter: WordFilter }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const deletion = useTask(() => deleteWordFilter(id));
+  const askToDelete = () =>
+    askBeforeLoss(
+      {
+        title: t('wordFilters.deleteTitle', { name }),
+        body: t('wordFilters.deleteBody'),
+        label: t('actions.delete'),
+      },
+      deletion.start,
+    );
+
+  return (
+    <Card testID="word-filter-card">
+      <Row>
+        <View style={fill}>
+          <Type variant="strong">{name}</Type>
+          <Type variant="small" tone="muted" numberOfLines={2}>
+            {terms.join(', ')}
+          </Type>
+        </View>
+        <IconButton
+          testID="word-filter-edit"
+          icon="create-outline"
+          tone="primary"
+          label={t('wordFilters.edit', { name })}
+          onPress={() => navigation.navigate('WordFilterEditor', { wordFilterId: id })}
+        />
+        <IconButton
+          testID="word-filter-delete"
+          icon="trash-outline"
+          tone="wrong"
+          label={t('wordFilters.delete', { name })}
+          disabled={deletion.busy}
+          onPress={askToDelete}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+export function WordFiltersScreen({ navigation }: ScreenProps<'WordFilters'>) {
+  const { t } = useTranslation();
+  return (
+    <Page
+      title={t('titles.wordFilters')}
+      footer={
+        <ActionButton
+          testID="word-filter-add"
+          icon="add"
+          label={t('wordFilters.add')}
+          onPress={() => navigation.navigate('WordFilterEditor')}
+        />
+      }
+    >
+      <ShortList
+        query={useWordFilters()}
+        header={<StatusLine icon="bulb-outline" text={t('wordFilters.hint')} />}
+        renderItem={(filter) => <WordFilterCard filter={filter} />}
+        empty={<MessagePanel icon="pricetags" title={t('wordFilters.empty')} />}
+      />
+    </Page>
+  );
+}

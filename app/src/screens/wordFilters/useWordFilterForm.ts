@@ -1,0 +1,75 @@
+import {
+  termCountProblem,
+  termProblem,
+  uniqueByFolding,
+  wordFilterInputSchema,
+  type WordFilter,
+} from '@exams/core';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useQuestionCount } from '../../hooks/useQuestionCount';
+import { useSettled } from '../../hooks/useSettled';
+import { saveWordFilter } from '../../hooks/useWordFilters';
+import { wordProblem } from '../../lib/errorWording';
+import { splitTerms } from '../../lib/splitTerms';
+
+/** More characters at once than a keyboard's suggestion gives: a paste. */
+const PASTE_LENGTH = 20;
+
+const merged = (terms: string[], typed: string) =>
+  uniqueByFolding([...terms, ...splitTerms(typed)]);
+
+/** `terms` are those in the list; `typed` is text still in the field, which counts as well. */
+export function useWordFilterForm(filter: WordFilter | undefined, onSaved: () => void) {
+  const { t } = useTranslation();
+  const form = useCheckedForm({
+    schema: wordFilterInputSchema,
+    initial: { name: filter?.name ?? '', terms: filter?.terms ?? [], typed: '' },
+    draftName: `wordFilter/${filter?.id ?? 'new'}`,
+    send: (input) => saveWordFilter(input, filter?.id).then(onSaved),
+  });
+  const [terms, typed] = useWatch({ control: form.control, name: ['terms', 'typed'] });
+
+  const all = merged(terms, useSettled(typed));
+  const usable = all.map((term) => term.trim()).filter((term) => !termProblem(term));
+  const countProblem = all.length > 0 ? termCountProblem(all) : null;
+  const countable = usable.length > 0 && !countProblem;
+  const count = useQuestionCount(countable ? { q: usable } : null);
+
+  function setTerms(next: string[]): void {
+    form.setValue('terms', next);
+    form.clearErrors('terms');
+  }
+
+  function addTerms(text: string): void {
+    setTerms(merged(terms, text));
+    form.setValue('typed', '');
+  }
+
+  function termsError(): string | undefined {
+    if (countProblem) return wordProblem(countProblem);
+    const refused = form.formState.errors.terms?.message;
+    return refused && usable.length < all.length ? t('wordFilters.fixMarked') : refused;
+  }
+
+  return {
+    form,
+    terms,
+    typed,
+    count: countable ? count : null,
+    termsError: termsError(),
+    setTerms,
+    addTyped: () => addTerms(typed),
+    type(text: string) {
+      const pasted = text.length - typed.length >= PASTE_LENGTH;
+      if (pasted || text.endsWith('\n')) addTerms(text);
+      else form.setValue('typed', text);
+    },
+    save() {
+      addTerms(typed);
+      form.submit();
+    },
+  };
+}

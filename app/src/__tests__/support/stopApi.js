@@ -1,0 +1,3 @@
+module.exports = function stopApi() {
+  globalThis.standInApi.kill();
+};

@@ -1,13 +1,23 @@
+import { Socket } from 'node:net';
+
 import { PostgresDialect, type Dialect } from 'kysely';
 import pg from 'pg';
+
+const SILENCE_LIMIT_MS = 6000;
 
 /** All below the 10 s after which the app gives up on a request. */
 const SERVING_TIMEOUTS: pg.PoolConfig = {
   connectionTimeoutMillis: 3000,
   lock_timeout: 1000,
-  statement_timeout: 3000,
-  query_timeout: 4000,
-  idle_in_transaction_session_timeout: 10_000,
+  statement_timeout: 4000,
+  idle_in_transaction_session_timeout: SILENCE_LIMIT_MS,
+  // Idle connections leave first, so only a server that went silent meets the socket's limit.
+  idleTimeoutMillis: 4000,
+  // pg's own `query_timeout` would hand the dead connection back to the pool.
+  stream() {
+    const socket = new Socket();
+    return socket.setTimeout(SILENCE_LIMIT_MS, () => socket.destroy());
+  },
 };
 
 export function postgresDialect(url: string, serving: boolean): Dialect {
@@ -18,7 +28,6 @@ export function postgresDialect(url: string, serving: boolean): Dialect {
   const pool = new pg.Pool({
     connectionString: url,
     types,
-    keepAlive: true,
     connectionTimeoutMillis: 10_000,
     ...(serving && SERVING_TIMEOUTS),
   });

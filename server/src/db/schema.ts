@@ -143,7 +143,7 @@ export interface Tables {
   /** One row, which triggers change whenever a board or a question does. */
   bank_version: { version: number };
   /** One row. */
-  app_config: { search_url_template: string; external_channel_url: string };
+  app_config: { id: Generated<1>; search_url_template: string; external_channel_url: string };
   users: UsersTable;
   sessions: Numbered & { user_id: number; token_hash: string; last_used_at: Time };
   sign_in_tries: { email: string; address: string; tries: number; first_tried_at: Time };

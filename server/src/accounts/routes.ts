@@ -1,0 +1,36 @@
+import { profileSchema, sessionSchema, signInSchema, signUpSchema } from '@exams/core';
+
+import { addressOf } from '../http/access';
+import { NO_CONTENT, type Routes } from '../http/routes';
+import { deleteAccount, readProfile, signIn, signUp } from './accounts';
+import { signOut } from './sessions';
+
+export const accountRoutes: Routes = async (app, { db }) => {
+  const config = { access: 'entry' } as const;
+
+  app.post(
+    '/auth/sign-up',
+    { config, schema: { body: signUpSchema, response: { 201: sessionSchema } } },
+    async ({ body }, reply) => reply.code(201).send(await signUp(db, body)),
+  );
+
+  app.post(
+    '/auth/sign-in',
+    { config, schema: { body: signInSchema, response: { 200: sessionSchema } } },
+    (request) => signIn(db, request.body, addressOf(request)),
+  );
+
+  app.post('/auth/sign-out', { schema: { response: NO_CONTENT } }, async ({ caller }, reply) => {
+    await signOut(db, caller);
+    return reply.code(204).send();
+  });
+
+  app.get('/account', { schema: { response: { 200: profileSchema } } }, ({ caller }) =>
+    readProfile(db, caller),
+  );
+
+  app.delete('/account', { schema: { response: NO_CONTENT } }, async ({ caller }, reply) => {
+    await deleteAccount(db, caller);
+    return reply.code(204).send();
+  });
+};

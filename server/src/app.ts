@@ -1,0 +1,77 @@
+import type { Writable } from 'node:stream';
+
+import compress from '@fastify/compress';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import { accountRoutes } from './accounts/routes';
+import { attemptRoutes } from './attempts/routes';
+import { bankSourceOf } from './bank/bankSource';
+import { bankRoutes } from './bank/routes';
+import { configRoutes } from './config/routes';
+import type { Db } from './db/schema';
+import { guardRoutes } from './http/access';
+import { sendError } from './http/errors';
+import { addSecurityHeaders } from './http/headers';
+import { acceptJsonBodies, BODY_LIMIT_BYTES } from './http/jsonBodies';
+import { loggerOptions } from './http/logging';
+import { serveOpenApi } from './http/openApi';
+import { webApp } from './http/webApp';
+import { listRoutes } from './lists/routes';
+import { noticeRoutes } from './notices/routes';
+import { WEB_APP_FOLDER } from './paths';
+import { notFound } from './refusal';
+import { reportRoutes } from './reports/routes';
+import type { Settings } from './settings';
+import { supportRoutes } from './support/routes';
+import { wordFilterRoutes } from './wordFilters/routes';
+
+const FEATURES = [
+  configRoutes,
+  accountRoutes,
+  bankRoutes,
+  noticeRoutes,
+  wordFilterRoutes,
+  listRoutes,
+  attemptRoutes,
+  reportRoutes,
+  supportRoutes,
+];
+
+interface AppOptions extends Pick<Settings, 'rateLimitPerMinute' | 'trustedProxies' | 'logLevel'> {
+  logStream?: Writable;
+  webAppFolder?: string;
+}
+
+/** The API and the web app over a migrated database, which the caller closes. */
+export function buildApp(db: Db, options: AppOptions): FastifyInstance {
+  const app = Fastify({
+    logger: loggerOptions(options.logLevel, options.logStream),
+    trustProxy: options.trustedProxies.length > 0 && options.trustedProxies,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 30_000,
+    frameworkErrors: sendError,
+    // A request that arrives while the server drains is served, and its connection closed.
+    return503OnClosing: false,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(notFound('address'), request, reply));
+  acceptJsonBodies(app);
+  addSecurityHeaders(app);
+
+  const currentBank = bankSourceOf(db);
+  app.addHook('onReady', async () => void (await currentBank()));
+
+  app.register(async (site) => {
+    await site.register(webApp, { folder: options.webAppFolder ?? WEB_APP_FOLDER });
+    await site.register(compress, { encodings: ['gzip'], globalDecompression: false });
+    await serveOpenApi(site);
+    await site.register(async (api) => {
+      await guardRoutes(api, db, options.rateLimitPerMinute);
+      for (const routes of FEATURES) await api.register(routes, { db, currentBank });
+    });
+  });
+  return app;
+}

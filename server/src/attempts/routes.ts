@@ -1,0 +1,87 @@
+import {
+  answerInputSchema,
+  answerReplySchema,
+  attemptDetailSchema,
+  attemptSchema,
+  attemptStartSchema,
+  pageOf,
+  pageQuerySchema,
+  storedAnswerSchema,
+  verdictFilterSchema,
+} from '@exams/core';
+
+import { createdOrRepeated, idParamsSchema, NO_CONTENT, type Routes } from '../http/routes';
+import { saveAnswer } from './answer';
+import { listAttempts } from './attemptRows';
+import { listAnswers, readDetail } from './detail';
+import { discardMock, finishAttempt } from './finish';
+import { startAttempt } from './start';
+
+export const attemptRoutes: Routes = async (app, { db, currentBank }) => {
+  app.post(
+    '/attempts',
+    { schema: { body: attemptStartSchema, response: createdOrRepeated(attemptDetailSchema) } },
+    async ({ caller, body }, reply) => {
+      const bank = await currentBank();
+      const isNew = await startAttempt(db, bank, caller, body);
+      return reply.code(isNew ? 201 : 200).send(await readDetail(db, bank, caller, body.id));
+    },
+  );
+
+  app.get(
+    '/attempts',
+    { schema: { querystring: pageQuerySchema, response: { 200: pageOf(attemptSchema) } } },
+    ({ caller, query }) => listAttempts(db, caller, query.page),
+  );
+
+  app.get(
+    '/attempts/:id',
+    {
+      schema: {
+        params: idParamsSchema,
+        querystring: pageQuerySchema.extend({ verdict: verdictFilterSchema.optional() }),
+        response: { 200: attemptDetailSchema },
+      },
+    },
+    async ({ caller, params, query }) =>
+      readDetail(db, await currentBank(), caller, params.id, query),
+  );
+
+  app.delete(
+    '/attempts/:id',
+    { schema: { params: idParamsSchema, response: NO_CONTENT } },
+    async ({ caller, params }, reply) => {
+      await discardMock(db, caller, params.id);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/attempts/:id/answers',
+    {
+      schema: {
+        params: idParamsSchema,
+        body: answerInputSchema,
+        response: { 200: answerReplySchema },
+      },
+    },
+    async ({ caller, params, body }) =>
+      saveAnswer(db, await currentBank(), caller, params.id, body),
+  );
+
+  app.get(
+    '/attempts/:id/answers',
+    { schema: { params: idParamsSchema, response: { 200: storedAnswerSchema.array() } } },
+    ({ caller, params }) => listAnswers(db, caller, params.id),
+  );
+
+  app.post(
+    '/attempts/:id/finish',
+    { schema: { params: idParamsSchema, response: { 200: attemptDetailSchema } } },
+    async ({ caller, params }) => {
+      const bank = await currentBank();
+      await finishAttempt(db, bank, caller, params.id);
+      return readDetail(db, bank, caller, params.id);
+    },
+  );
+};

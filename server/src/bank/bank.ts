@@ -1,0 +1,101 @@
+import { fold, type Board, type Question } from '@exams/core';
+
+import { alphabetically } from '../sorting';
+import type { TidiedRow } from './tidiedRow';
+import type { WordIndex } from './wordIndex';
+
+export interface BankQuestion {
+  id: number;
+  row: TidiedRow;
+  board: Board;
+  /** The bank's one spelling of the row's area. */
+  area: string;
+  /** False once it is retired or its board is inactive; past attempts still show it. */
+  offered: boolean;
+}
+
+export interface Criteria {
+  boardId?: string;
+  year?: number;
+  area?: string;
+  /** A question must hold at least one term of each list. */
+  termLists?: string[][];
+}
+
+/** The questions and boards at one version of the database. It never changes. */
+export class Bank {
+  /** Those with questions to offer, by acronym. */
+  readonly boards: Board[];
+  readonly #questions = new Map<number, BankQuestion>();
+  readonly #offered: BankQuestion[];
+  readonly #areaSpellings = new Map<string, string>();
+
+  constructor(
+    readonly version: number,
+    readonly rows: readonly TidiedRow[],
+    readonly index: WordIndex,
+    boards: readonly Omit<Board, 'years'>[],
+  ) {
+    const boardsById = new Map(boards.map((board) => [Number(board.id), { ...board, years: [] }]));
+    const foldedAreas = new Map<string, string>();
+    for (const row of rows) {
+      const board: Board | undefined = boardsById.get(row.boardId);
+      if (!board) continue;
+      const offered = board.active && !row.retired;
+      const folded = foldedAreas.get(row.area) ?? fold(row.area);
+      foldedAreas.set(row.area, folded);
+      // "ecologia" and "Ecologia" are one area, spelled as its first offered question spells it.
+      const area = this.#areaSpellings.get(folded) ?? row.area;
+      if (offered) this.#areaSpellings.set(folded, area);
+      if (offered && !board.years.includes(row.year)) board.years.push(row.year);
+      this.#questions.set(row.id, { id: row.id, row, board, area, offered });
+    }
+    this.#offered = [...this.#questions.values()].filter(({ offered }) => offered);
+    this.boards = [...boardsById.values()]
+      .filter(({ years }) => years.length > 0)
+      .sort((a, b) => alphabetically(a.acronym, b.acronym));
+    for (const { years } of this.boards) years.sort((a, b) => b - a);
+  }
+
+  /** Offered or not. An id from a request must be spelled exactly as replies spell it. */
+  find(id: number | string): BankQuestion | undefined {
+    const question = this.#questions.get(Number(id));
+    return typeof id === 'number' || String(question?.id) === id ? question : undefined;
+  }
+
+  /** The bank's spelling of an area given in any case, with or without accents. */
+  areaNamed(name: string): string {
+    return this.#areaSpellings.get(fold(name)) ?? name;
+  }
+
+  /** The offered questions that meet every criterion, oldest first. */
+  select({ boardId, year, area, termLists = [] }: Criteria): BankQuestion[] {
+    const areaName = area === undefined ? undefined : this.areaNamed(area);
+    const hitLists = termLists.map((terms) => this.index.match(terms));
+    return this.#offered.filter(
+      (question) =>
+        (boardId === undefined || question.board.id === boardId) &&
+        (year === undefined || question.row.year === year) &&
+        (areaName === undefined || question.area === areaName) &&
+        hitLists.every((hits) => hits[question.row.slot]),
+    );
+  }
+}
+
+/** The question as candidates see it, without its key. */
+export function publicQuestion({ row, board, area }: BankQuestion, favorite: boolean): Question {
+  const { year, examName, statement, options, keywords } = row;
+  return {
+    id: String(row.id),
+    boardId: board.id,
+    boardAcronym: board.acronym,
+    year,
+    examName,
+    area,
+    statement,
+    sourceRef: row.sourceRef || [board.acronym, year, examName].filter(Boolean).join(' · '),
+    options,
+    keywords,
+    favorite,
+  };
+}

@@ -1,0 +1,59 @@
+import {
+  boardSchema,
+  idSchema,
+  numberParam,
+  pageOf,
+  pageQuerySchema,
+  questionSchema,
+  termsSchema,
+  yearSchema,
+} from '@exams/core';
+import * as z from 'zod';
+
+import type { Caller } from '../accounts/sessions';
+import type { Routes } from '../http/routes';
+import { questionPage } from '../lists/lists';
+import { readWordFilter } from '../wordFilters/wordFilters';
+
+const criteriaSchema = z.object({
+  boardId: idSchema.optional(),
+  year: numberParam(yearSchema).optional(),
+  area: z.string().optional(),
+  q: z
+    .union([z.string().transform((term) => [term]), z.array(z.string())])
+    .pipe(termsSchema)
+    .optional(),
+  wordFilterId: idSchema.optional(),
+});
+
+export const bankRoutes: Routes = async (app, { db, currentBank }) => {
+  async function select(caller: Caller, query: z.infer<typeof criteriaSchema>) {
+    const { q, wordFilterId, ...criteria } = query;
+    const termLists = q ? [q] : [];
+    if (wordFilterId) termLists.push((await readWordFilter(db, caller, wordFilterId)).terms);
+    return (await currentBank()).select({ ...criteria, termLists });
+  }
+
+  app.get(
+    '/boards',
+    { schema: { response: { 200: boardSchema.array() } } },
+    async () => (await currentBank()).boards,
+  );
+
+  app.get(
+    '/questions',
+    {
+      schema: {
+        querystring: criteriaSchema.extend(pageQuerySchema.shape),
+        response: { 200: pageOf(questionSchema) },
+      },
+    },
+    async ({ caller, query }) => questionPage(db, caller, await select(caller, query), query.page),
+  );
+
+  app.get(
+    '/questions/count',
+    { schema: { querystring: criteriaSchema, response: { 200: z.object({ count: z.int() }) } } },
+    async ({ caller, query }) => ({ count: (await select(caller, query)).length }),
+  );
+};

@@ -1,0 +1,30 @@
+import { idSchema } from '@exams/core';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import * as z from 'zod';
+
+import type { Caller } from '../accounts/sessions';
+import type { BankSource } from '../bank/bankSource';
+import type { Db } from '../db/schema';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set on every route that is not public. */
+    caller: Caller;
+  }
+  interface FastifyContextConfig {
+    /** A route needs a session unless it is `public`. `entry` is public, and limited by address. */
+    access?: 'public' | 'entry';
+  }
+}
+
+export type Routes = FastifyPluginAsyncZod<{ db: Db; currentBank: BankSource }>;
+
+export const NO_CONTENT = { 204: z.undefined().describe('Done') };
+
+/** The ids in paths are UUIDs, which have no case. Any other text finds nothing. */
+export const idParamsSchema = z.object({ id: idSchema.toLowerCase() });
+
+/** The replies to a write that is safe to repeat: 201 the first time, 200 after that. */
+export function createdOrRepeated<Schema extends z.ZodType>(schema: Schema) {
+  return { 200: schema, 201: schema };
+}

@@ -1,0 +1,33 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import serveFiles from '@fastify/static';
+import type { FastifyPluginAsync } from 'fastify';
+
+import { Refusal } from '../refusal';
+
+const HASHED_FILE = /^(_expo|assets)\//;
+const PAGE = 'index.html';
+
+/** Serves the web build under `/app/`. Any path there that names no file is a screen. */
+export const webApp: FastifyPluginAsync<{ folder: string }> = async (app, { folder }) => {
+  await app.register(serveFiles, {
+    root: folder,
+    serve: false,
+    preCompressed: true,
+    suppressWarning: true,
+  });
+  const hidden = { schema: { hide: true } };
+
+  for (const entrance of ['/', '/app']) {
+    app.get(entrance, hidden, (_, reply) => reply.redirect('/app/'));
+  }
+
+  app.get<{ Params: { '*': string } }>('/app/*', hidden, (request, reply) => {
+    const file = request.params['*'];
+    if (HASHED_FILE.test(file)) return reply.sendFile(file, { maxAge: '1y', immutable: true });
+    if (path.extname(file) !== '') return reply.sendFile(file);
+    if (existsSync(path.join(folder, PAGE))) return reply.sendFile(PAGE);
+    throw new Refusal('not_found', 'The web app has not been built. Run `npm start`');
+  });
+};

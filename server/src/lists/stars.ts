@@ -1,0 +1,33 @@
+import { writeAs, type Caller } from '../accounts/sessions';
+import type { Db } from '../db/schema';
+import { addToList, removeFromList } from './lists';
+
+interface StarChange {
+  questionId: number;
+  starred: boolean;
+  seq?: number;
+}
+
+/** Stores `seq` unless the session has sent a higher one. Sessions' clocks are not compared. */
+async function isNewest(transaction: Db, { sessionId }: Caller, questionId: number, seq: number) {
+  const { numInsertedOrUpdatedRows } = await transaction
+    .insertInto('favorite_seqs')
+    .values({ session_id: sessionId, question_id: questionId, seq })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['session_id', 'question_id'])
+        .doUpdateSet({ seq })
+        .where('favorite_seqs.seq', '<=', seq),
+    )
+    .executeTakeFirstOrThrow();
+  return Boolean(numInsertedOrUpdatedRows);
+}
+
+export function setStar(db: Db, caller: Caller, change: StarChange): Promise<void> {
+  const { questionId, starred, seq } = change;
+  return writeAs(db, caller, async (transaction) => {
+    if (seq !== undefined && !(await isNewest(transaction, caller, questionId, seq))) return;
+    if (starred) await addToList(transaction, caller, 'favorites', [questionId]);
+    else await removeFromList(transaction, caller, 'favorites', questionId);
+  });
+}

@@ -1,0 +1,106 @@
+import { accuracyOf, REPORT_DAYS, type Report, type Summary, type Tally } from '@exams/core';
+
+import type { Caller } from '../accounts/sessions';
+import type { Bank, BankQuestion } from '../bank/bank';
+import type { Db } from '../db/schema';
+import { listedQuestions } from '../lists/lists';
+import { alphabetically } from '../sorting';
+import { ago, calendarOf, DAY_MS, now } from '../time';
+
+type Counts = Omit<Tally, 'accuracy'>;
+
+function withAccuracy<Row extends Counts>(row: Row): Row & Tally {
+  return { ...row, accuracy: accuracyOf(row.correct, row.answered) };
+}
+
+function sum<Key extends string>(rows: Record<Key, number>[], key: Key): number {
+  return rows.reduce((total, row) => total + row[key], 0);
+}
+
+function overallOf(rows: Counts[]): Tally {
+  return withAccuracy({ answered: sum(rows, 'answered'), correct: sum(rows, 'correct') });
+}
+
+function ownAnswers(db: Db, { userId }: Caller) {
+  return db.selectFrom('answers').where('user_id', '=', userId);
+}
+
+/** `solved` counts questions; `answered` and `correct` count answers, over all time. */
+async function tallyAreas(db: Db, caller: Caller, questions: BankQuestion[]) {
+  const rows = await ownAnswers(db, caller)
+    .select(({ fn }) => [
+      'question_id',
+      fn.countAll<number>().as('answered'),
+      fn.sum<number>('is_correct').as('correct'),
+    ])
+    .groupBy('question_id')
+    .execute();
+  const countsById = new Map(rows.map((row) => [row.question_id, row]));
+
+  const areas = new Map<string, Omit<Report['areas'][number], 'accuracy'>>();
+  for (const { id, area } of questions) {
+    const tally = areas.get(area) ?? { area, available: 0, solved: 0, answered: 0, correct: 0 };
+    areas.set(area, tally);
+    tally.available += 1;
+    const counts = countsById.get(id);
+    if (!counts) continue;
+    tally.solved += 1;
+    tally.answered += counts.answered;
+    tally.correct += counts.correct;
+  }
+  return [...areas.values()].map(withAccuracy).sort((a, b) => alphabetically(a.area, b.area));
+}
+
+async function tallyDays(db: Db, caller: Caller, questions: BankQuestion[], timeZone: string) {
+  const dateOf = calendarOf(timeZone);
+  const today = Date.parse(dateOf(now()));
+  const days = Array.from({ length: REPORT_DAYS }, (_, index) => {
+    const day = new Date(today - (REPORT_DAYS - 1 - index) * DAY_MS);
+    return { date: day.toISOString().slice(0, 10), answered: 0, correct: 0 };
+  });
+  const daysByDate = new Map(days.map((day) => [day.date, day]));
+  const ids = new Set(questions.map(({ id }) => id));
+
+  const answers = await ownAnswers(db, caller)
+    .select(['question_id', 'is_correct', 'answered_at'])
+    // The spare day covers a change of the clocks.
+    .where('answered_at', '>=', ago((REPORT_DAYS + 1) * DAY_MS))
+    .execute();
+  for (const answer of answers) {
+    const day = ids.has(answer.question_id) && daysByDate.get(dateOf(answer.answered_at));
+    if (!day) continue;
+    day.answered += 1;
+    day.correct += answer.is_correct;
+  }
+  return days.map(withAccuracy);
+}
+
+/** `area` narrows the overall figure and the days, and leaves the table whole. */
+export async function readReport(
+  db: Db,
+  caller: Caller,
+  questions: BankQuestion[],
+  { timeZone, area }: { timeZone: string; area?: string },
+): Promise<Report> {
+  const isChosen = (row: { area: string }) => area === undefined || row.area === area;
+  const areas = await tallyAreas(db, caller, questions);
+  const days = await tallyDays(db, caller, questions.filter(isChosen), timeZone);
+  return { overall: overallOf(areas.filter(isChosen)), days, areas };
+}
+
+/** Favorites and mistakes ignore the filter that chose `questions`. */
+export async function readSummary(
+  db: Db,
+  bank: Bank,
+  caller: Caller,
+  questions: BankQuestion[],
+): Promise<Summary> {
+  const areas = await tallyAreas(db, caller, questions);
+  return {
+    available: questions.length,
+    solved: sum(areas, 'solved'),
+    accuracy: overallOf(areas).accuracy,
+    favorites: (await listedQuestions(db, bank, caller, 'favorites')).length,
+    mistakes: (await listedQuestions(db, bank, caller, 'mistakes')).length,
+  };
+}

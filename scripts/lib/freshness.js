@@ -14,8 +14,8 @@ export function filesUnder(path) {
     .flatMap((name) => filesUnder(join(path, name)));
 }
 
-function fingerprint(inputs, salt) {
-  const hash = createHash('sha256').update(salt);
+function fingerprint(inputs) {
+  const hash = createHash('sha256');
   for (const file of inputs.flatMap(filesUnder)) {
     hash.update(relative(ROOT, file)).update(readFileSync(file));
   }
@@ -23,9 +23,9 @@ function fingerprint(inputs, salt) {
 }
 
 /** Makes the `output` folder again if it is missing, or if any input changed since it was made. */
-export async function remakeIfStale({ doing, inputs, output, salt = '' }, make) {
+export async function remakeIfStale({ doing, inputs, output }, make) {
   const stamp = join(ROOT, output, '.made-from');
-  const current = fingerprint(inputs, salt);
+  const current = fingerprint(inputs);
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === current) return;
   console.error(`${doing}…`);
   await make();

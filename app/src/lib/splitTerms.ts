@@ -6,7 +6,7 @@ const SEPARATORS = new RegExp(
     // A comma or colon, unless it is inside a number, as in `2,4-D` and `9:3:3:1`.
     /(?<!\d)[,:]|[,:](?!\d)/,
     // A sentence stop, unless it ends an abbreviation, as in `E. coli` and `art. 225`.
-    /(?!(?<=\b[A-Z])\. [a-z]|(?<=\b(?:[Aa]rts?|[Nn][º°o]?))\. \d)[.!?]+(?=\s|$|[A-Z][a-z])/,
+    /(?!(?<=(?:^|[\s(,;:])[A-Z])\. [a-z]|(?<=(?:^|[\s(,;:])(?:[Aa]rts?|[Nn][º°o]?))\. \d)[.!?]+(?=\s|$|[A-Z][a-z])/,
   ]
     .map(({ source }) => source)
     .join('|'),

@@ -1,3 +1,5 @@
+import { isLocked, isOutage } from '../db/failures';
+
 const BUSY =
   'The database is busy, and nothing was changed. End the open transaction in your console ' +
   '(commit or rollback), then try again.';
@@ -11,10 +13,9 @@ export function describeFailure(error: unknown): string {
   if (error instanceof AggregateError) return describeFailure(error.errors[0]);
 
   const { code, syscall } = error as NodeJS.ErrnoException;
-  if (code === 'SQLITE_BUSY') return BUSY;
-  if (syscall === 'connect' || syscall === 'getaddrinfo') {
-    return `The database at DATABASE_URL cannot be reached: ${error.message}`;
-  }
+  if (syscall === 'listen') return `${error.message}. Set another PORT or HOST.`;
+  if (isLocked(error)) return BUSY;
+  if (isOutage(error)) return `The database cannot be used: ${error.message}`;
   const isBug = code === undefined && BUGS.some((bug) => error instanceof bug);
   return isBug ? (error.stack ?? error.message) : error.message;
 }

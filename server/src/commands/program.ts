@@ -11,12 +11,29 @@ One row is one question, under these columns (English names work too):
 A file of notices has banca, ano, título and assuntos.
 If any row of any file is bad, each one is listed and nothing is changed.`;
 
+const SERVE_HELP = `
+It listens on HOST (127.0.0.1) and PORT (3000). An empty SQLite database gets sample questions.`;
+
+const CONFIG_HELP = `
+Keys:
+  searchUrlTemplate   an https address with one {query}
+  externalChannelUrl  an https:, mailto: or whatsapp: address, or '' for none`;
+
 /** Each command loads its code when it runs, so that none waits for another's libraries. */
 export function createProgram(): Command {
   const program = new Command('public-service-exams')
     .description('Question bank and mock tests for public-service exams')
     .showHelpAfterError('Add --help to see how it is used.')
     .addHelpText('afterAll', SETTINGS_HELP);
+
+  program
+    .command('serve')
+    .description('serve the API and the web app')
+    .addHelpText('after', SERVE_HELP)
+    .action(async () => {
+      const { runServe } = await import('./serveCommand');
+      await runServe();
+    });
 
   program
     .command('import')
@@ -27,6 +44,26 @@ export function createProgram(): Command {
     .action(async (files: string[], { dryRun = false }: { dryRun?: boolean }) => {
       const { runImport } = await import('./importCommand');
       await runImport(files, dryRun);
+    });
+
+  program
+    .command('config')
+    .description('set the search address or the external channel')
+    .argument('<key>')
+    .argument('<value>')
+    .addHelpText('after', CONFIG_HELP)
+    .action(async (key: string, value: string) => {
+      const { runConfig } = await import('./configCommand');
+      await runConfig(key, value);
+    });
+
+  program
+    .command('reset-password')
+    .description('print a new password and sign the account out everywhere')
+    .argument('<email>', "the account's e-mail address")
+    .action(async (email: string) => {
+      const { runResetPassword } = await import('./resetPasswordCommand');
+      await runResetPassword(email);
     });
 
   return program;

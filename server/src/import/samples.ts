@@ -2,12 +2,10 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Db } from '../db/schema';
+import { SAMPLES_FOLDER } from '../paths';
 import { withBankLocked } from './importFiles';
 import { applyPlan, makePlan } from './plan';
 import { readContent } from './readContent';
-
-// This code runs from server/src/import, or bundled from server/dist.
-const SAMPLES_FOLDER = path.join(import.meta.dirname.replace(/(src.import|dist)$/, ''), 'samples');
 
 const quietly = () => {};
 

@@ -1,6 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  type View,
+  type ViewProps,
+} from 'react-native';
 
 import { palette } from '../config/palette';
 import { useDialogFocus } from '../lib/keyboardAccess';
@@ -16,7 +23,7 @@ export function useCloseOverlay(): () => void {
 interface Props {
   label: string;
   place: 'center' | 'flex-end';
-  style: ViewProps['style'];
+  style: Animated.AnimatedProps<ViewProps>['style'];
   testID?: string;
   children: ReactNode;
 }
@@ -29,7 +36,7 @@ export function Overlay({ label, place, style, testID, children }: Props) {
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { justifyContent: place }]}>
       <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={close} />
-      <View
+      <Animated.View
         ref={panel}
         testID={testID}
         role="dialog"
@@ -40,7 +47,7 @@ export function Overlay({ label, place, style, testID, children }: Props) {
         style={[styles.panel, style]}
       >
         {children}
-      </View>
+      </Animated.View>
     </KeyboardAvoidingView>
   );
 }

@@ -7,6 +7,8 @@ export function spaceKeyProps(_press: () => void): ViewProps {
   return {};
 }
 
+export const arrowKeyProps: ViewProps = {};
+
 export function useDialogFocus(_dialog: RefObject<View | null>, _close: () => void): void {}
 
 export function useCoveredProps(covered: boolean): ViewProps {

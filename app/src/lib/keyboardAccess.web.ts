@@ -11,6 +11,26 @@ export function spaceKeyProps(press: () => void) {
   };
 }
 
+const ARROW_STEPS: Record<string, number> = {
+  ArrowLeft: -1,
+  ArrowUp: -1,
+  ArrowRight: 1,
+  ArrowDown: 1,
+};
+
+/** For a group of many checkboxes with one Tab stop: arrows move in it, Space and Enter press. */
+export const arrowKeyProps = {
+  onKeyDown(event: KeyboardEvent<HTMLElement>) {
+    const boxes = [...event.currentTarget.querySelectorAll<HTMLElement>('[role=checkbox]')];
+    const at = boxes.findIndex((box) => box === event.target);
+    const step = ARROW_STEPS[event.key];
+    if (step) boxes[at + step]?.focus();
+    else if (event.key === ' ' || event.key === 'Enter') boxes[at]?.click();
+    else return;
+    event.preventDefault();
+  },
+};
+
 /** Moves focus into a dialog as it opens, and closes it on Escape. */
 export function useDialogFocus(dialog: RefObject<HTMLElement | null>, close: () => void): void {
   useEffect(() => dialog.current?.focus({ preventScroll: true }), [dialog]);

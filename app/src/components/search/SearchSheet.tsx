@@ -1,33 +1,76 @@
-import { QUERY_SLOT } from '@exams/core';
-import { useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
-import { useConfig } from '../../hooks/useConfig';
-import { openOutside } from '../../lib/openOutside';
-import { useSearch } from '../../stores/search';
-import { ActionButton } from '../ActionButton';
+import { readQuery } from '../../lib/search/address';
+import { fieldOf, toggleWord, writtenDraft } from '../../lib/search/draft';
+import { planSearch } from '../../lib/search/plan';
+import { forgetSearch, useSearch, type SearchRequest } from '../../stores/search';
+import { useCloseOverlay } from '../Overlay';
 import { Sheet } from '../Sheet';
-import { TextBox } from '../TextBox';
+import { QueryField } from './QueryField';
+import { RecentSearches } from './RecentSearches';
+import { RewriteChips } from './RewriteChips';
+import { SearchButtons } from './SearchButtons';
+import { useSearchActions } from './useSearchActions';
+import { useSheetFit } from './useSheetFit';
+import { WordPicker } from './WordPicker';
 
-export function SearchSheet() {
+function OpenSheet({ subject, choice }: SearchRequest) {
   const { t } = useTranslation();
-  const template = useConfig()?.searchUrlTemplate;
-  const [text, setText] = useState(useSearch.getState().text);
-  const search = () =>
-    template && openOutside(template.replace(QUERY_SLOT, encodeURIComponent(text)));
+  const [plan] = useState(() => planSearch(subject));
+  const [draft, setDraft] = useState(plan.prefill);
+  const field = fieldOf(draft, plan.words);
+  const query = readQuery(field);
+  const { destination, search, copy } = useSearchActions(query);
+  const { pinsRewrites, pinsRecent, fieldLines } = useSheetFit(plan.prefill.text);
+  const body = useRef<ScrollView>(null);
+
+  const write = (text: string) => setDraft(writtenDraft(text));
+  const toggle = useCallback((index: number) => setDraft((last) => toggleWord(last, index)), []);
+  const showTapped = useCallback(
+    // Where the rewrites scroll with the words, they are the better thing to show first.
+    (y: number) => pinsRewrites && body.current?.scrollTo({ y, animated: false }),
+    [pinsRewrites],
+  );
+
+  const rewrites = <RewriteChips plan={plan} field={field} onRewrite={setDraft} />;
+  const recent = <RecentSearches onPick={write} />;
   return (
     <Sheet
       name="search"
       title={t('search.title')}
-      footer={<ActionButton testID="search-submit" label={t('search.submit')} onPress={search} />}
+      bodyRef={body}
+      toolbar={pinsRewrites && rewrites}
+      footer={
+        <>
+          {pinsRecent && recent}
+          <QueryField
+            value={field}
+            query={query}
+            lines={fieldLines}
+            destination={destination}
+            onChange={write}
+            onSubmit={search}
+          />
+          <SearchButtons problem={query.problem} choice={choice} onCopy={copy} onSearch={search} />
+        </>
+      }
     >
-      <TextBox
-        testID="search-field"
-        aria-label={t('search.title')}
-        multiline
-        value={text}
-        onChangeText={setText}
-      />
+      {!pinsRewrites && rewrites}
+      <WordPicker plan={plan} picked={draft.picked} onToggle={toggle} onTappedAt={showTapped} />
+      {!pinsRecent && recent}
     </Sheet>
   );
+}
+
+export function SearchSheet() {
+  const close = useCloseOverlay();
+  const [request] = useState(useSearch.getState().request);
+  useEffect(() => forgetSearch, []);
+  // A browser's Forward can lead here after the sheet has closed.
+  useEffect(() => {
+    if (!request) close();
+  }, [request, close]);
+  return request && <OpenSheet {...request} />;
 }

@@ -1,9 +1,11 @@
 import type { Option, Question } from '@exams/core';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
 
 import { space } from '../../config/metrics';
-import { openTextSearch } from '../../stores/search';
-import { Tappable } from '../Tappable';
+import { palette } from '../../config/palette';
 import { Type } from '../Type';
+import { SearchableText } from './SearchableText';
 
 interface Props {
   question: Question;
@@ -12,14 +14,30 @@ interface Props {
   onChoose?: () => void;
 }
 
-export function SearchableOption({ option: { letter, text } }: Props) {
+export function SearchableOption({ question, option: { letter, text }, onChoose }: Props) {
+  const { t } = useTranslation();
+  const { statement, keywords } = question;
   return (
-    <Tappable
+    <SearchableText
       testID={`option-${letter}-text`}
-      style={{ paddingVertical: space.md }}
-      onPress={() => openTextSearch(text)}
+      aria-label={t('search.optionAction', { letter, text })}
+      style={styles.option}
+      request={{
+        subject: { kind: 'option', text, statement, keywords },
+        choice: onChoose && { letter, choose: onChoose },
+      }}
     >
-      <Type>{text}</Type>
-    </Tappable>
+      <Type style={styles.text}>{text}</Type>
+    </SearchableText>
   );
 }
+
+const styles = StyleSheet.create({
+  option: { paddingVertical: space.md },
+  text: {
+    textDecorationLine: 'underline',
+    textDecorationStyle: 'dotted',
+    textDecorationColor: palette.outline,
+    ...Platform.select({ web: { textUnderlineOffset: space.xs } }),
+  },
+});

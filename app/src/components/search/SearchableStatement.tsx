@@ -1,7 +1,14 @@
 import type { Question } from '@exams/core';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text } from 'react-native';
 
-import { openTextSearch } from '../../stores/search';
+import { space } from '../../config/metrics';
+import { runsOf, splitBlocks, type Run } from '../../lib/search/blocks';
+import type { SearchRequest } from '../../stores/search';
 import { Type } from '../Type';
+import { openOnTap, SearchableText } from './SearchableText';
+import { StatementTable } from './StatementTable';
 
 interface Props {
   question: Question;
@@ -9,14 +16,48 @@ interface Props {
   numberOfLines?: number;
 }
 
-export function SearchableStatement({ question: { statement }, numberOfLines }: Props) {
-  return (
-    <Type
-      testID="question-statement"
-      numberOfLines={numberOfLines}
-      onPress={() => openTextSearch(statement)}
-    >
-      {statement}
+/** Each sentence takes its own taps, so that a long statement is searched where it was tapped. */
+export const SearchableStatement = memo(function SearchableStatement(props: Props) {
+  const { t } = useTranslation();
+  const { question, numberOfLines } = props;
+  const blocks = splitBlocks(question.statement);
+
+  const requestAt = (offset?: number): SearchRequest => ({
+    subject: { kind: 'statement', text: question.statement, keywords: question.keywords, offset },
+  });
+  const openAt = (offset: number) => openOnTap(requestAt(offset));
+  const drawRuns = (runs: Run[], key?: number) => (
+    <Type key={key} numberOfLines={numberOfLines}>
+      {runs.map(({ text, offset }) => (
+        <Text key={offset} role="none" style={styles.run} onPress={() => openAt(offset)}>
+          {text}
+        </Text>
+      ))}
     </Type>
   );
-}
+
+  return (
+    <SearchableText
+      testID="question-statement"
+      accessibilityHint={t('search.statementAction')}
+      style={styles.statement}
+      request={requestAt()}
+    >
+      {numberOfLines
+        ? drawRuns(blocks.flatMap(runsOf))
+        : blocks.map((block, index) =>
+            block.kind === 'text' ? (
+              drawRuns(block.runs, index)
+            ) : (
+              <StatementTable key={index} rows={block.rows} onTapRow={openAt} />
+            ),
+          )}
+    </SearchableText>
+  );
+});
+
+const styles = StyleSheet.create({
+  statement: { gap: space.sm },
+  // In a browser a run is only as tall as its letters, so a tap between two lines would miss it.
+  run: { paddingVertical: 2 },
+});

@@ -1,3 +1,5 @@
+import { collapseSpaces } from '@exams/core';
+
 import { fits } from './fitting';
 import { fitsWhole } from './prefill';
 import { splitSentences } from './sentences';
@@ -51,4 +53,13 @@ export function splitBlocks(text: string): Block[] {
     }));
     return [{ kind: 'text', runs }];
   });
+}
+
+/** A block as running text, for a folded statement, which has no room for a grid. */
+export function runsOf(block: Block): Run[] {
+  const runs =
+    block.kind === 'text'
+      ? block.runs
+      : block.rows.map(({ cells, offset }) => ({ text: cells.join(' · '), offset }));
+  return runs.map(({ text, offset }) => ({ text: `${collapseSpaces(text)} `, offset }));
 }

@@ -9,8 +9,10 @@ export interface Draft {
   isUntouched: boolean;
 }
 
-export const prefilledDraft = (text: string): Draft => ({ text, picked: [], isUntouched: true });
-export const writtenDraft = (text: string): Draft => ({ text, picked: [], isUntouched: false });
+const NONE: readonly number[] = [];
+
+export const prefilledDraft = (text: string): Draft => ({ text, picked: NONE, isUntouched: true });
+export const writtenDraft = (text: string): Draft => ({ text, picked: NONE, isUntouched: false });
 export const pickedDraft = (picked: number[]): Draft => ({ text: '', picked, isUntouched: false });
 
 export function toggleWord(draft: Draft, index: number): Draft {

@@ -4,7 +4,7 @@ import { fieldOf, pickedDraft, prefilledDraft, writtenDraft, type Draft } from '
 import { exactRunOf } from './exact';
 import { chooseKeyTerms } from './keyTerms';
 import { findPointedAt, withContext } from './optionContext';
-import { prefillFor } from './prefill';
+import { findTapped, prefillFor } from './prefill';
 import { questionOf } from './question';
 import { itemLabelOf, splitSentences, type Sentence } from './sentences';
 import { rankTerms } from './termRanking';
@@ -31,6 +31,8 @@ export interface SearchPlan {
   /** The tapped text's words, then those of the statement that an option points at. */
   words: Word[];
   ownWordCount: number;
+  /** The word that the picker shows first: in a long text, where the tapped sentence starts. */
+  tappedWord: number;
 }
 
 /** An item counts for more than the statement around it, which only gives its subject. */
@@ -98,11 +100,16 @@ export function planSearch(subject: SearchSubject): SearchPlan {
   );
 
   const { text, isPassage } = prefillFor(subject.text, offset);
+  const tappedAt = isPassage ? (offset ?? findTapped(own)?.start ?? 0) : 0;
   return {
     prefill: prefilledDraft(text),
     isPassage,
     rewrites: keepChanges(rewrites, text, words),
     words,
     ownWordCount: ownWords.length,
+    tappedWord: Math.max(
+      0,
+      ownWords.findIndex(({ start }) => start >= tappedAt),
+    ),
   };
 }

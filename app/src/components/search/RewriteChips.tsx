@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '../../config/metrics';
+import { fieldOf, type Draft } from '../../lib/search/draft';
+import type { SearchPlan } from '../../lib/search/plan';
+import { Chip } from '../Chip';
+import { Type } from '../Type';
+import { ChipStrip } from './ChipStrip';
+
+interface Props {
+  plan: SearchPlan;
+  field: string;
+  onRewrite: (draft: Draft) => void;
+}
+
+export function RewriteChips({ plan, field, onRewrite }: Props) {
+  const { t } = useTranslation();
+  const drawChip = (id: string, label: string, draft: Draft) => (
+    <Chip
+      key={id}
+      testID={`search-${id}`}
+      label={label}
+      style={styles.chip}
+      selected={field === fieldOf(draft, plan.words)}
+      onPress={() => onRewrite(draft)}
+    />
+  );
+  return (
+    <View style={styles.rewrites}>
+      <ChipStrip>
+        {drawChip(
+          'reset',
+          t(`search.rewrites.${plan.isPassage ? 'passage' : 'whole'}`),
+          plan.prefill,
+        )}
+        {plan.rewrites.map(({ kind, draft }) =>
+          drawChip(kind, t(`search.rewrites.${kind}`), draft),
+        )}
+      </ChipStrip>
+      <Type variant="caption" tone="muted">
+        {t(plan.isPassage ? 'search.pickWordsOfPassage' : 'search.pickWords')}
+      </Type>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rewrites: { gap: space.xs },
+  // Slim enough for four to share one line of a usual phone.
+  chip: { paddingHorizontal: space.sm + 1 },
+});

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { space } from '../../config/metrics';
+import type { Query } from '../../lib/search/address';
+import type { SearchRequest } from '../../stores/search';
+import { ActionButton } from '../ActionButton';
+import { useCloseOverlay } from '../Overlay';
+import { Row } from '../Row';
+
+interface Props {
+  problem: Query['problem'];
+  choice: SearchRequest['choice'];
+  onCopy: () => void;
+  onSearch: () => void;
+}
+
+export function SearchButtons({ problem, choice, onCopy, onSearch }: Props) {
+  const { t } = useTranslation();
+  const close = useCloseOverlay();
+  return (
+    <Row wrap>
+      <ActionButton
+        testID="search-copy"
+        look="outline"
+        iconOnly
+        icon="copy-outline"
+        label={t('search.copy')}
+        disabled={problem === 'empty'}
+        style={choice && styles.narrow}
+        onPress={onCopy}
+      />
+      {choice && (
+        <ActionButton
+          testID="search-choose"
+          look="outline"
+          style={styles.choose}
+          label={t('search.choose', { letter: choice.letter })}
+          onPress={() => {
+            choice.choose();
+            close();
+          }}
+        />
+      )}
+      <ActionButton
+        testID="search-submit"
+        icon={choice ? undefined : 'search'}
+        label={t('search.submit')}
+        disabled={problem !== null}
+        style={styles.main}
+        onPress={onSearch}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  narrow: { paddingHorizontal: space.md },
+  choose: { flexGrow: 1 },
+  main: { flexGrow: 4, maxWidth: '100%' },
+});

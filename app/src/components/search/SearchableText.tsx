@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+
+import { TOUCH_SIZE } from '../../config/metrics';
+import { openSearch, type SearchRequest } from '../../stores/search';
+import { Tappable, type TappableProps } from '../Tappable';
+import { wasDragged } from './dragging';
+
+const ACTIONS = [{ name: 'activate' }];
+
+export function openOnTap(request: SearchRequest): void {
+  if (!wasDragged()) openSearch(request);
+}
+
+interface Props extends Omit<TappableProps, 'onPress'> {
+  request: SearchRequest;
+}
+
+/** Text that opens the search, and that a screen reader meets as one text with one action. */
+export function SearchableText({ request, style, ...tappable }: Props) {
+  return (
+    <Tappable
+      style={[styles.text, style]}
+      onPress={() => openOnTap(request)}
+      // Left alone, a phone's screen reader would tap whichever sentence lies in the middle.
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={() => openSearch(request)}
+      {...tappable}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+});

@@ -1,0 +1,20 @@
+import { createAccountStore } from './accountStore';
+
+const MOST_RECENT = 10;
+
+export const useRecentSearches = createAccountStore('searches', {
+  /** Newest first. */
+  texts: [] as string[],
+  hasSearched: false,
+});
+
+export function rememberSearch(text: string): void {
+  useRecentSearches.setState(({ texts }) => ({
+    texts: [text, ...texts.filter((other) => other !== text)].slice(0, MOST_RECENT),
+    hasSearched: true,
+  }));
+}
+
+export function clearRecentSearches(): void {
+  useRecentSearches.setState({ texts: [] });
+}

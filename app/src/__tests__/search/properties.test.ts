@@ -6,6 +6,7 @@ import { splitBlocks } from '../../lib/search/blocks';
 import { fieldOf, toggleWord, writtenDraft } from '../../lib/search/draft';
 import { planSearch } from '../../lib/search/plan';
 import { prefillFor } from '../../lib/search/prefill';
+import { findRewrites } from '../../lib/search/rewrites';
 import { splitSentences } from '../../lib/search/sentences';
 import { splitWords } from '../../lib/search/words';
 import { CLOSING, OPENING, REFERENCE } from './texts';
@@ -69,9 +70,9 @@ it('keeps every rewrite within the limit, and Exact an unbroken run', () => {
   check(
     fc.property(anyText, anyText, anyTap, fc.boolean(), (text, statement, offset, isOption) => {
       const kind = isOption ? 'option' : 'statement';
-      const { rewrites, words } = planSearch({ kind, text, statement, offset, keywords: ['alga'] });
-      for (const rewrite of rewrites) {
-        const field = fieldOf(rewrite.draft, words);
+      const plan = planSearch({ kind, text, statement, offset, keywords: ['alga'] });
+      for (const rewrite of findRewrites(plan)) {
+        const field = fieldOf(rewrite.draft, plan.words);
         expect(searchAddress('https://busca.test/{query}', field)).not.toBeNull();
         if (rewrite.kind !== 'exact') continue;
         const source = collapseSpaces(`${text} ${statement}`.replace(/["“”„«»]/g, ''));

@@ -1,10 +1,13 @@
 import { fieldOf } from '../../lib/search/draft';
 import { planSearch } from '../../lib/search/plan';
+import { findRewrites } from '../../lib/search/rewrites';
 import { ITEMS_STATEMENT, LONG_STATEMENT, MIDDLE } from './texts';
 
 function rewritesOf(subject) {
-  const { rewrites, words } = planSearch({ keywords: [], ...subject });
-  return Object.fromEntries(rewrites.map(({ kind, draft }) => [kind, fieldOf(draft, words)]));
+  const plan = planSearch({ keywords: [], ...subject });
+  return Object.fromEntries(
+    findRewrites(plan).map(({ kind, draft }) => [kind, fieldOf(draft, plan.words)]),
+  );
 }
 const ofStatement = (text, more = {}) => rewritesOf({ kind: 'statement', text, ...more });
 const ofOption = (text, statement) => rewritesOf({ kind: 'option', text, statement });

@@ -1,12 +1,15 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../config/metrics';
 import { fieldOf, type Draft } from '../../lib/search/draft';
 import type { SearchPlan } from '../../lib/search/plan';
+import { findRewrites } from '../../lib/search/rewrites';
 import { Chip } from '../Chip';
 import { Type } from '../Type';
 import { ChipStrip } from './ChipStrip';
+import { useIsUp } from './useIsUp';
 
 interface Props {
   plan: SearchPlan;
@@ -16,6 +19,10 @@ interface Props {
 
 export function RewriteChips({ plan, field, onRewrite }: Props) {
   const { t } = useTranslation();
+  // Ranking a long text's terms waits until the sheet is up; the chips then join the line.
+  const isUp = useIsUp();
+  const rewrites = useMemo(() => (isUp ? findRewrites(plan) : []), [isUp, plan]);
+
   const drawChip = (id: string, label: string, draft: Draft) => (
     <Chip
       key={id}
@@ -34,9 +41,7 @@ export function RewriteChips({ plan, field, onRewrite }: Props) {
           t(`search.rewrites.${plan.isPassage ? 'passage' : 'whole'}`),
           plan.prefill,
         )}
-        {plan.rewrites.map(({ kind, draft }) =>
-          drawChip(kind, t(`search.rewrites.${kind}`), draft),
-        )}
+        {rewrites.map(({ kind, draft }) => drawChip(kind, t(`search.rewrites.${kind}`), draft))}
       </ChipStrip>
       <Type variant="caption" tone="muted">
         {t(plan.isPassage ? 'search.pickWordsOfPassage' : 'search.pickWords')}

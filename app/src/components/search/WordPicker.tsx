@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
@@ -8,9 +8,10 @@ import { typeScale } from '../../config/typeface';
 import { arrowKeyProps } from '../../lib/keyboardAccess';
 import type { SearchPlan } from '../../lib/search/plan';
 import { Type } from '../Type';
+import { useIsUp } from './useIsUp';
 
 /** About a screenful. A long text's other words are drawn once the sheet is up. */
-const FIRST_WORDS = 40;
+const FIRST_WORDS = 32;
 const WORDS_PER_LINE = 4;
 
 interface WordProps {
@@ -50,8 +51,15 @@ interface Props {
 export const WordPicker = memo(function WordPicker({ plan, picked, onToggle, onTappedAt }: Props) {
   const { t } = useTranslation();
   const { words, tappedWord, ownWordCount } = plan;
-  const isComplete = useDeferredValue(true, tappedWord === 0 && words.length <= FIRST_WORDS);
+  const isComplete = useIsUp() || (tappedWord === 0 && words.length <= FIRST_WORDS);
   const end = isComplete ? words.length : tappedWord + FIRST_WORDS;
+
+  // A browser reports layout a frame late, which would flash the words before the tapped ones.
+  const earlierWords = useRef<View>(null);
+  useLayoutEffect(() => {
+    const height = earlierWords.current?.offsetHeight;
+    if (isComplete && height) onTappedAt(height);
+  }, [isComplete, onTappedAt]);
 
   const drawWords = (from: number, to: number) =>
     words
@@ -73,6 +81,7 @@ export const WordPicker = memo(function WordPicker({ plan, picked, onToggle, onT
     <View role="group" aria-label={t('search.pickWords')} style={{ minHeight }} {...arrowKeyProps}>
       {isComplete && tappedWord > 0 && (
         <View
+          ref={earlierWords}
           style={styles.lines}
           onLayout={({ nativeEvent }) => onTappedAt(nativeEvent.layout.height)}
         >

@@ -1,6 +1,6 @@
 import { cutAround, MOST_CHARACTERS } from './fitting';
 import { chooseKeyTerms } from './keyTerms';
-import { itemLabelOf, type Sentence } from './sentences';
+import { itemLabelOf, splitSentences, type Sentence } from './sentences';
 import type { Term } from './termRanking';
 import { EXAM_WORDS } from './vocabulary';
 import { kindOf } from './wordKinds';
@@ -24,13 +24,10 @@ function findItems(statement: string, sentences: readonly Sentence[], labels: st
  * The part of the statement that an option such as "I e III, apenas" or "Certo" stands for,
  * or nothing if the option has words of its own.
  */
-export function findPointedAt(
-  option: string,
-  statement: string,
-  sentences: readonly Sentence[],
-): Sentence[] {
+export function findPointedAt(option: string, statement: string): Sentence[] {
   const words = splitWords(option).map((word) => word.text);
   if (words.some((word) => kindOf(word) !== 'filler')) return [];
+  const sentences = splitSentences(statement);
   const items = findItems(statement, sentences, words);
   if (items.length > 0) return items;
   const isVerdict = words.some((word) => EXAM_WORDS.has(word.toLowerCase()));

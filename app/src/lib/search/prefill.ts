@@ -9,6 +9,8 @@ export interface Prefill {
   text: string;
   /** True when only a part of the tapped text was filled in. */
   isPassage: boolean;
+  /** Where in the text the passage was asked for; 0 for a whole text. */
+  tappedAt: number;
 }
 
 /** "Essa doença", "nesse caso", "o processo descrito": the subject is in an earlier sentence. */
@@ -42,36 +44,34 @@ export function findTapped(sentences: readonly Sentence[], offset?: number): Sen
  * References, bare orders and (unless one was tapped) table rows are stepped over.
  */
 export function growPassage(sentences: readonly Sentence[], tapped: Sentence): Sentence[] {
-  const usable = sentences.filter(
-    (sentence) =>
-      sentence === tapped ||
-      (sentence.kind === tapped.kind && hasTellingWord(searchTextOf(sentence))),
-  );
-  let start = usable.indexOf(tapped);
-  let end = start + 1;
+  const isUsable = (sentence: Sentence) =>
+    sentence.kind === tapped.kind && hasTellingWord(searchTextOf(sentence));
+  const position = sentences.indexOf(tapped);
+  const earlier = sentences.slice(0, position).reverse();
+  const later = sentences.slice(position + 1);
+  let passage = [tapped];
 
-  const canSpan = (from: number, to: number): boolean => {
-    if (from < 0 || to > usable.length) return false;
-    const grown = textOf(usable.slice(from, to));
-    if (!fits(grown)) return false;
-    return countWords(grown) <= MOST_WORDS || isVague(textOf(usable.slice(start, end)));
+  const takeFrom = (side: readonly Sentence[]): boolean => {
+    const next = side.find((sentence) => !passage.includes(sentence) && isUsable(sentence));
+    if (!next) return false;
+    const grown = side === earlier ? [next, ...passage] : [...passage, next];
+    const text = textOf(grown);
+    if (!fits(text) || (countWords(text) > MOST_WORDS && !isVague(textOf(passage)))) return false;
+    passage = grown;
+    return true;
   };
-  for (let size = 0; size < end - start;) {
-    size = end - start;
-    if (canSpan(start - 1, end)) start -= 1;
-    if (canSpan(start, end + 1)) end += 1;
-  }
-  return usable.slice(start, end);
+  for (let hasGrown = true; hasGrown;) hasGrown = [earlier, later].map(takeFrom).includes(true);
+  return passage;
 }
 
 /** What the field holds when the sheet opens on a tap at `offset` of `text`. */
 export function prefillFor(text: string, offset?: number): Prefill {
   const whole = collapseSpaces(dropTableMarks(text));
-  if (fits(whole)) return { text: whole, isPassage: false };
+  if (fits(whole)) return { text: whole, isPassage: false, tappedAt: 0 };
 
   const sentences = splitSentences(text);
   const tapped = findTapped(sentences, offset);
-  if (!tapped) return { text: cutAround(whole, 0), isPassage: true };
+  if (!tapped) return { text: cutAround(whole, 0), isPassage: true, tappedAt: 0 };
 
   const passage = textOf(growPassage(sentences, tapped));
   // Only a lone sentence can be over the limit. Without a tap inside it, its end asks the question.
@@ -79,5 +79,6 @@ export function prefillFor(text: string, offset?: number): Prefill {
   return {
     text: cutAround(passage, tapInside ? offset - tapped.start : Infinity),
     isPassage: true,
+    tappedAt: offset ?? tapped.start,
   };
 }

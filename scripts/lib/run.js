@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
@@ -10,7 +11,7 @@ const QUIET_EXPO = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' };
 /** Starts a command line from these scripts, which never holds a user's text. */
 export function start(command, { cwd = '.', env, stdio = 'inherit' } = {}) {
   return spawn(command, {
-    cwd: `${ROOT}${cwd}`,
+    cwd: resolve(ROOT, cwd),
     env: { ...process.env, ...QUIET_EXPO, ...env },
     shell: true,
     stdio,

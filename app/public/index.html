@@ -17,14 +17,31 @@
       }
       body {
         overflow: hidden;
+        background: #f3f5fb;
       }
       #root {
         display: flex;
+      }
+      /* The splash, until the app replaces it. */
+      #loading {
+        margin: auto;
+        text-align: center;
+      }
+      #loading progress {
+        display: block;
+        width: 120px;
+        margin-top: 24px;
+        accent-color: #005ab4;
       }
     </style>
   </head>
   <body>
     <noscript>Ative o JavaScript para usar o app. Turn JavaScript on to use the app.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <div id="loading">
+        <img src="/app/mark.svg" alt="" width="120" height="120" />
+        <progress aria-label="Carregando"></progress>
+      </div>
+    </div>
   </body>
 </html>

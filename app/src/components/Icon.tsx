@@ -1,9 +1,16 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 
+import iconGlyphs from '../../assets/iconGlyphs.json';
 import { glyph } from '../config/metrics';
 import { tones, type Tone } from '../config/palette';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+const iconFont = require('../../assets/iconFont.ttf') as number;
+
+// Only the Ionicons in use, as the whole font is 390 KB. To add one, put its name in
+// assets/iconNames.txt and run `npm run assets`.
+const Ionicons = createIconSet(iconGlyphs, 'icons', iconFont);
+
+export type IconName = keyof typeof iconGlyphs;
 
 export const ICON_FONT = Ionicons.font;
 

@@ -1,7 +1,7 @@
 import { fieldOf } from '../../lib/search/draft';
 import { planSearch } from '../../lib/search/plan';
 import { findRewrites } from '../../lib/search/rewrites';
-import { ITEMS_STATEMENT, LONG_STATEMENT, MIDDLE } from './texts';
+import { ITEMS_STATEMENT, LONG_STATEMENT, MIDDLE, TABLE_STATEMENT } from './texts';
 
 function rewritesOf(subject) {
   const plan = planSearch({ keywords: [], ...subject });
@@ -64,6 +64,11 @@ describe('Exact', () => {
   it('quotes the tapped passage', () => {
     const offset = LONG_STATEMENT.indexOf(MIDDLE);
     expect(ofStatement(LONG_STATEMENT, { offset }).exact).toBe(`"${MIDDLE.slice(0, -1)}"`);
+  });
+
+  it('quotes prose after a tap on a table', () => {
+    const offset = TABLE_STATEMENT.indexOf('| Ácido');
+    expect(ofStatement(TABLE_STATEMENT, { offset }).exact).toMatch(/^"[^|]*enzima[^|]*"$/);
   });
 
   it('removes inner quotation marks', () => {

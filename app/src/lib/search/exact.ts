@@ -15,7 +15,9 @@ const LOOSE_PUNCTUATION = /^[\s.,:;]+|[\s.,:;]{1,4}$/g;
 
 /** An unbroken run of the text near the tap, in quotation marks, or '' if it has none. */
 export function exactRunOf(sentences: readonly Sentence[], offset?: number): string {
-  const tapped = findTapped(sentences, offset);
+  // A table is no run of text, so a tap on one quotes the closing sentence.
+  const atTap = findTapped(sentences, offset);
+  const tapped = atTap?.kind === 'row' ? findTapped(sentences) : atTap;
   if (!tapped) return '';
 
   const passage = growPassage(sentences, tapped).filter(({ kind }) => kind === 'prose');

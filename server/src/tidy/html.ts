@@ -20,9 +20,17 @@ const textOf = ({ parts }: Element) => parts.join('');
 const paragraph: Render = (element) => `\n\n${textOf(element)}\n\n`;
 const grouped = (term = '') => (/^[\p{L}\p{N},.]*$/u.test(term) ? term : `(${term})`);
 
-const listItem: Render = (element, list) => {
-  const marker = list.name === 'ol' ? `${list.children.length + 1}.` : '•';
-  return `${marker} ${textOf(element).trim()}`;
+/** Options refer to a list's items by these names, so `<ol type="I">` must not become 1, 2, 3. */
+const NUMBERINGS = new Map(
+  ['I II III IV V VI VII VIII IX X', 'A B C D E F G H I J']
+    .flatMap((names) => [names, names.toLowerCase()])
+    .map((names) => [names.charAt(0), names.split(' ')]),
+);
+
+const listItem: Render = (element, { name, attributes, children }) => {
+  const number = children.length + (Number(attributes.start) || 1);
+  const label = NUMBERINGS.get(attributes.type ?? '')?.[number - 1] ?? number;
+  return `${name === 'ol' ? `${label}.` : '•'} ${textOf(element).trim()}`;
 };
 
 /** Every known tag, by how it reads as plain text. */
@@ -57,8 +65,8 @@ const RENDERERS = new Map(
 /** Each level reads its text again, so thousands of unclosed tags would stall the bank's load. */
 const MAX_DEPTH = 24;
 
-// Every attribute must have a value, or `a<b e c>d` would be a bold tag.
-const ATTRIBUTE = String.raw`\s+[a-z][\w:-]*\s*=\s*(?:"[^"<]*"|'[^'<]*'|[^\s"'<>]+)`;
+// An attribute must have a value, or `a<b e c>d` would be a bold tag.
+const ATTRIBUTE = String.raw`\s+[a-z][\w:-]*\s*=\s*(?:"[^"<]*"|'[^'<]*'|[^\s"'<>]+)|\s+(?:nowrap|border)`;
 const TAG = String.raw`</?(?:${[...RENDERERS.keys()].join('|')})(?:${ATTRIBUTE})*\s*/?>`;
 const MARKUP = String.raw`${TAG}|<!--[^<>]*-->|&#?\w{1,32};`;
 const HAS_MARKUP = new RegExp(MARKUP, 'i');

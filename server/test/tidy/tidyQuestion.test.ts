@@ -48,6 +48,8 @@ describe('markup', () => {
       '1/(a+b)',
     ],
     ['<p>Leia.</p><p class="q">Responda:<br>já</p>', 'Leia.\n\nResponda:\njá'],
+    ['<ol type="I" start="2"><li>raiz<li>caule</ol>', 'II. raiz\nIII. caule'],
+    ['<ol type="a"><li>raiz<li>caule</ol>', 'a. raiz\nb. caule'],
     ['<ol><li>raiz</li><li>caule</li></ol>', '1. raiz\n2. caule'],
     ['&aacute;gua&nbsp;&lt;&nbsp;5 &amp; sal', 'água < 5 & sal'],
     ['Veja<script>alert(1)</script><!-- nota --> <img src="a.png">', 'Veja [imagem]'],

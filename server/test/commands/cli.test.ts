@@ -1,0 +1,121 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+import { expect, onTestFinished, test } from 'vitest';
+
+import { describeFailure } from '../../src/commands/failure';
+import { createProgram } from '../../src/commands/program';
+import { jsonFile, question } from '../import/files';
+import { emptyLocation, onEachDatabase } from '../support/databases';
+import { ACCOUNT, runningApi } from './runningApi';
+
+const CLI = ['--import', 'tsx', path.join(import.meta.dirname, '../../src/cli.ts')];
+
+function run(env, ...args) {
+  return new Promise((resolve) => {
+    const options = { env: { ...process.env, ...env } };
+    execFile(process.execPath, [...CLI, ...args], options, (error, stdout, stderr) =>
+      resolve({ status: error?.code ?? 0, stdout, stderr }),
+    );
+  });
+}
+
+onEachDatabase('the command line', (kind) => {
+  test('import reaches a running API', async () => {
+    const { env, get } = await runningApi(kind);
+    expect(await get('/questions/count')).toEqual({ count: 0 });
+    const file = jsonFile(question({ statement: 'Quem fixa CO<sub>2</sub>?' }));
+
+    expect(await run(env, 'import', file)).toMatchObject({
+      status: 0,
+      stdout: 'New boards: TESTE.\nQuestions: 1 added, 0 updated, 0 unchanged, 0 skipped.\n',
+    });
+    expect((await get('/questions?q=co2')).items).toMatchObject([
+      { statement: 'Quem fixa CO₂?', sourceRef: expect.stringMatching(/TESTE.*2024.*Biólogo/) },
+    ]);
+  });
+});
+
+test('import saves nothing in a dry run, and fails on a bad row', async () => {
+  const { env, get } = await runningApi('sqlite');
+  const bad = jsonFile(question(), question({ area: '' }));
+  const [dryRun, refused] = await Promise.all([
+    run(env, 'import', '--dry-run', jsonFile(question())),
+    run(env, 'import', bad),
+  ]);
+  expect(dryRun).toMatchObject({ status: 0, stdout: expect.stringMatching(/1 added.*dry run/s) });
+  expect(refused).toEqual({
+    status: 1,
+    stdout: '',
+    stderr: `Reading ${bad}…\n${bad}, row 2: area: Must not be empty.\nNothing was imported: 1 problem.\n`,
+  });
+  expect(await get('/questions/count')).toEqual({ count: 0 });
+});
+
+test('config and reset-password reach a running API', async () => {
+  const { env, get, post } = await runningApi('sqlite');
+  const [, { stdout }] = await Promise.all([
+    run(env, 'config', 'externalChannelUrl', 'mailto:ajuda@example.org'),
+    run(env, 'reset-password', ACCOUNT.email.toUpperCase()),
+  ]);
+  expect(await get('/config')).toMatchObject({ externalChannelUrl: 'mailto:ajuda@example.org' });
+  expect(await get('/account')).toMatchObject({ error: { code: 'unauthorized' } });
+  const session = await post('/auth/sign-in', { email: ACCOUNT.email, password: stdout.trim() });
+  expect(session.profile.displayName).toBe('Ana');
+});
+
+test('a mistake fails with one line', async () => {
+  const { env } = await emptyLocation('sqlite');
+  const results = await Promise.all([
+    run(env, 'config', 'theme', 'dark'),
+    run(env, 'reset-password', 'x@example.org'),
+  ]);
+  expect(results).toEqual([
+    { status: 1, stdout: '', stderr: 'The key must be searchUrlTemplate or externalChannelUrl.\n' },
+    { status: 1, stdout: '', stderr: 'No account has the e-mail address x@example.org.\n' },
+  ]);
+});
+
+test('serve starts on the samples, and says so when its port is taken', async () => {
+  const { env } = await emptyLocation('sqlite');
+  const local = { ...process.env, ...env, HOST: '127.0.0.1' };
+  const server = spawn(process.execPath, [...CLI, 'serve'], { env: { ...local, PORT: '0' } });
+  const ended = once(server, 'exit');
+  onTestFinished(() => server.kill() && ended);
+
+  let output = '';
+  for await (const line of createInterface(server.stdout)) {
+    output += line;
+    if (line.includes('http://')) break;
+  }
+  expect(output).toContain('Loaded the sample questions');
+  const address = new URL(/http:\S+/.exec(output)[0]);
+  expect((await fetch(new URL('/health', address))).status).toBe(200);
+
+  expect(await run({ ...local, PORT: address.port }, 'serve')).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(/^.*already in use.*Set another PORT or HOST.\n$/),
+  });
+});
+
+test.each(['serve', 'import', 'config', 'reset-password'])('%s has --help', (name) => {
+  let help = '';
+  const program = createProgram();
+  for (const command of program.commands) {
+    command.exitOverride().configureOutput({ writeOut: (text) => (help += text) });
+  }
+  expect(() => program.parse([name, '--help'], { from: 'user' })).toThrow('outputHelp');
+  expect(help).toContain(`Usage: public-service-exams ${name}`);
+  expect(help).toContain('DATABASE_URL');
+});
+
+test('an outage is explained, and only a bug shows its stack', () => {
+  const failure = (code) => Object.assign(new Error('why'), { code });
+  expect(describeFailure(failure('SQLITE_BUSY'))).toContain('End the open transaction');
+  expect(describeFailure(new AggregateError([failure('ECONNREFUSED')]))).toBe(
+    'The database cannot be used: why',
+  );
+  expect(describeFailure(new TypeError('bug'))).toContain('cli.test.ts');
+});

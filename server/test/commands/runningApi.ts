@@ -1,7 +1,4 @@
-import { onTestFinished } from 'vitest';
-
-import { buildApp } from '../../src/app';
-import { connect } from '../../src/db/open';
+import { apiOn } from '../support/api';
 import { freshDatabase } from '../support/databases';
 
 export const ACCOUNT = { email: 'ana@example.org', password: 'senha-longa', displayName: 'Ana' };
@@ -9,9 +6,7 @@ export const ACCOUNT = { email: 'ana@example.org', password: 'senha-longa', disp
 /** An API that stays up while a command or a console changes its database, with one account. */
 export async function runningApi(kind) {
   const { env, location } = await freshDatabase(kind);
-  const db = connect(location, { serving: true });
-  const app = buildApp(db, { rateLimitPerMinute: 1e6, trustedProxies: [], logLevel: 'silent' });
-  onTestFinished(() => app.close().then(() => db.destroy()));
+  const { app, db } = await apiOn(location);
 
   const signUp = await app.inject({ method: 'POST', url: '/auth/sign-up', body: ACCOUNT });
   const headers = { authorization: `Bearer ${signUp.json().token}` };

@@ -30,6 +30,8 @@ export async function serve(settings: Settings): Promise<void> {
   });
   closeWithGrace({ delay: DRAIN_LIMIT_MS }, async ({ err }) => {
     if (err) app.log.error({ err }, 'crashed');
+    // Otherwise a connection whose request is under way stays open after its reply.
+    app.server.keepAliveTimeout = 1;
     await app.close();
   });
 

@@ -30,7 +30,7 @@ export function attemptOf(row: AttemptRow): Attempt {
 }
 
 function ownAttempts(db: Db, { userId }: Caller) {
-  return db.selectFrom('attempts').where('user_id', '=', userId);
+  return db.selectFrom('attempts').where('user_id', '=', userId).where('discarded_at', 'is', null);
 }
 
 export function ownAttempt(db: Db, caller: Caller, uuid: string) {

@@ -42,6 +42,13 @@ export function discardMock(db: Db, caller: Caller, uuid: string): Promise<void>
     if (!isOpenMock(attempt)) {
       throw new Refusal('not_discardable', 'Only an unfinished mock test can be discarded');
     }
-    await transaction.deleteFrom('attempts').where('id', '=', attempt.id).execute();
+    for (const table of ['attempt_sets', 'mock_choices'] as const) {
+      await transaction.deleteFrom(table).where('attempt_id', '=', attempt.id).execute();
+    }
+    await transaction
+      .updateTable('attempts')
+      .set({ discarded_at: now() })
+      .where('id', '=', attempt.id)
+      .execute();
   });
 }

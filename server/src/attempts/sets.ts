@@ -35,8 +35,8 @@ const openSets = new LRUCache<string, Float64Array>({
 });
 
 export async function isInOpenSet(db: Db, attempt: AttemptRow, questionId: number) {
-  // A discarded mock's UUID can be used again, but never with the same row.
-  const key = `${attempt.id} ${attempt.uuid} ${attempt.started_at}`;
+  // Either part alone can come again: a deleted account's UUID, or an id after a restore.
+  const key = `${attempt.id} ${attempt.uuid}`;
   const ids = openSets.get(key) ?? Float64Array.from(await readSet(db, attempt));
   openSets.set(key, ids);
   return ids.includes(questionId);

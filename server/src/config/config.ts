@@ -43,6 +43,7 @@ export async function setConfig(db: Db, key: keyof Config, value: string): Promi
   await db
     .insertInto('app_config')
     .values({
+      id: 1,
       search_url_template: DEFAULTS.searchUrlTemplate,
       external_channel_url: DEFAULTS.externalChannelUrl,
       ...change,

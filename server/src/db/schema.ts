@@ -102,6 +102,8 @@ export interface AttemptsTable extends Owned {
   blank: number;
   started_at: Time;
   finished_at: Time | null;
+  /** A discarded mock keeps its row, so that a delayed Start cannot bring it back. */
+  discarded_at: Time | null;
 }
 
 /** Graded answers, which never change. A mock's are written at Finish. */
@@ -143,7 +145,7 @@ export interface Tables {
   /** One row, which triggers change whenever a board or a question does. */
   bank_version: { version: number };
   /** One row. */
-  app_config: { id: Generated<1>; search_url_template: string; external_channel_url: string };
+  app_config: { id: 1; search_url_template: string; external_channel_url: string };
   users: UsersTable;
   sessions: Numbered & { user_id: number; token_hash: string; last_used_at: Time };
   sign_in_tries: { email: string; address: string; tries: number; first_tried_at: Time };

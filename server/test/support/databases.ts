@@ -26,12 +26,17 @@ export function temporaryFolder() {
   return folder;
 }
 
-async function newPostgresUrl() {
-  const name = `test_${randomUUID().replaceAll('-', '')}`;
+async function administer(statement) {
   const admin = new pg.Client(`${postgresUrl}postgres`);
   await admin.connect();
-  await admin.query(`create database ${name} template template0`);
+  await admin.query(statement);
   await admin.end();
+}
+
+async function newPostgresUrl() {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await administer(`create database ${name} template template0`);
+  onTestFinished(() => administer(`drop database ${name} with (force)`));
   return postgresUrl + name;
 }
 

@@ -8,7 +8,7 @@ const OPTIONS = {
   Genética: ['Glicogênio', 'RNA mensageiro', 'Colesterol', 'Hemoglobina', 'Celulose'],
 };
 
-function question(number, board_id, year) {
+function question(number, board_id, year, correct_letter) {
   const [area, stem] = STEMS[number % 2];
   const [option_a, option_b, option_c, option_d, option_e] = OPTIONS[area];
   return {
@@ -22,26 +22,26 @@ function question(number, board_id, year) {
     option_c,
     option_d,
     option_e,
-    correct_letter: 'B',
+    correct_letter,
     keywords: area === 'Ecologia' ? 'produtores' : 'tradução',
   };
 }
 
 /**
  * Fills an empty database. Questions are numbered 1 to 45, which are also their ids, and all are
- * keyed B. Even ones are Ecologia and hold "ecossistema"; odd ones are Genética.
+ * keyed B by default. Even ones are Ecologia and hold "ecossistema"; odd ones are Genética.
  *
  * | Board           | 2024     | 2023     |
  * | EXEMPLO-A, id 1 | 1 to 10  | 11 to 40 |
  * | EXEMPLO-B, id 2 |          | 41 to 45 |
  */
-export async function seed(db) {
+export async function seed(db, keyOf = () => 'B') {
   const boards = ['A', 'B'].map((letter) => ({
     acronym: `EXEMPLO-${letter}`,
     name: `Banca Exemplo ${letter}`,
   }));
   const questions = Array.from({ length: 45 }, (_, index) =>
-    question(index + 1, index < 40 ? 1 : 2, index < 10 ? 2024 : 2023),
+    question(index + 1, index < 40 ? 1 : 2, index < 10 ? 2024 : 2023, keyOf(index + 1)),
   );
   const notices = [
     { board_id: 1, year: 2024, title: 'Edital de exemplo nº 1', subjects: 'Ecologia; Genética' },

@@ -78,7 +78,8 @@ export function accountTables(words: Words): string[] {
       correct integer not null default 0,
       blank integer not null,
       started_at ${time} not null,
-      finished_at ${time}
+      finished_at ${time},
+      discarded_at ${time}
     ) ${strict}`,
     'create index attempts_of_user on attempts (user_id, id)',
 

@@ -1,0 +1,79 @@
+import { expect, test } from 'vitest';
+
+import { resetPassword } from '../../src/accounts/accounts';
+import { DAY_MS } from '../../src/time';
+import { dumpTables, setClock, startApi } from '../support/api';
+import { clientOf, outcomeOf, PASSWORD } from '../support/client';
+import { onEachDatabase } from '../support/databases';
+import { furnish } from '../support/requests';
+
+const signIn = (api, email, password) =>
+  api.stranger.send('POST', '/auth/sign-in', { email, password });
+
+onEachDatabase('accounts', (kind) => {
+  test('an e-mail has one account, in any letter case', async () => {
+    const api = await startApi(kind);
+    const again = { email: ' ANA@Example.org', password: PASSWORD, displayName: 'Outra' };
+    expect(outcomeOf(await api.stranger.send('POST', '/auth/sign-up', again))).toBe(
+      '409 email_taken email',
+    );
+    const { body } = await signIn(api, again.email, PASSWORD);
+    expect(body.profile).toEqual(api.ana.profile);
+    expect(await clientOf(api.transport, body.token).get('/account')).toMatchObject({
+      authSubject: 'ana@example.org',
+      displayName: 'Ana',
+    });
+  });
+
+  test('a password matches however its accents were typed, and is stored as Argon2id', async () => {
+    const api = await startApi(kind);
+    const account = { email: 'b@example.org', password: 'coração123', displayName: 'B' };
+    const { token } = await api.stranger.must('POST', '/auth/sign-up', account);
+    expect((await signIn(api, account.email, account.password.normalize('NFD'))).status).toBe(200);
+    const stored = JSON.stringify(await dumpTables(api.db));
+    expect(stored).toContain('$argon2id$');
+    expect(stored).not.toContain(account.password);
+    expect(stored).not.toContain(token);
+  });
+
+  test('signing out ends that session alone', async () => {
+    const api = await startApi(kind);
+    const other = clientOf(api.transport, (await signIn(api, api.ana.email, PASSWORD)).body.token);
+    await api.ana.must('POST', '/auth/sign-out');
+    expect(outcomeOf(await api.ana.send('GET', '/account'))).toBe('401 unauthorized');
+    expect((await other.send('GET', '/account')).status).toBe(200);
+  });
+
+  test('a session lasts while it is used, and ends after 90 days unused', async () => {
+    const { ana } = await startApi(kind);
+    const statuses = [];
+    for (const days of [89, 89, 91]) {
+      setClock(Date.now() + days * DAY_MS);
+      statuses.push((await ana.send('GET', '/account')).status);
+    }
+    expect(statuses).toEqual([200, 200, 401]);
+  });
+
+  test('a reset replaces the password and ends every session', async () => {
+    const api = await startApi(kind);
+    const password = await resetPassword(api.db, 'Ana@example.org');
+    expect((await api.ana.send('GET', '/account')).status).toBe(401);
+    expect((await signIn(api, api.ana.email, PASSWORD)).status).toBe(401);
+    expect((await signIn(api, api.ana.email, password)).status).toBe(200);
+    expect(await resetPassword(api.db, 'nobody@example.org')).toBeNull();
+  });
+
+  test('deletion leaves no row of the account in any table, and every other row', async () => {
+    const api = await startApi(kind);
+    await furnish(api.ana);
+    const before = await dumpTables(api.db);
+    const bia = await api.signUp();
+    await furnish(bia);
+    await signIn(api, bia.email, 'wrong password');
+    const empty = Object.entries(await dumpTables(api.db)).filter(([, rows]) => rows.length === 0);
+    expect(empty, 'tables that this test would not cover').toEqual([]);
+
+    await bia.must('DELETE', '/account');
+    expect(await dumpTables(api.db)).toEqual(before);
+  });
+});

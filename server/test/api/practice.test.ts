@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from 'vitest';
+
+import { setClock, startApi } from '../support/api';
+import { idsOf, outcomeOf } from '../support/client';
+import { onEachDatabase } from '../support/databases';
+
+const BOARD_A = { filter: { mode: 'board', boardId: '1' } };
+
+onEachDatabase('a practice', (kind) => {
+  test('starts once, with its keys, and pages through a fixed set', async () => {
+    const { ana } = await startApi(kind);
+    const start = { id: randomUUID(), type: 'practice', source: 'filter', ...BOARD_A };
+    const first = await ana.send('POST', '/attempts', start);
+    const again = await ana.send('POST', '/attempts', { ...start, id: start.id.toUpperCase() });
+    expect([first.status, again.status]).toEqual([201, 200]);
+    expect(again.body).toEqual(first.body);
+    expect(first.body).toMatchObject({ status: 'in_progress', size: 40, total: 0, pageSize: 20 });
+
+    const items = await ana.getAll(`/attempts/${start.id}`);
+    expect(new Set(idsOf(items)).size).toBe(40);
+    expect(items[39]).toMatchObject({ position: 40, chosenLetter: null, correctLetter: 'B' });
+  });
+
+  test('keeps its filter as it stood, and needs a question', async () => {
+    const { ana } = await startApi(kind);
+    const { id } = await ana.must('POST', '/word-filters', { name: 'Eco', terms: ['água'] });
+    const snapshots = [
+      [{ mode: 'all' }, { label: 'All questions' }],
+      [{ mode: 'board', boardId: '2' }, { label: 'Banca Exemplo B' }],
+      [{ mode: 'year', year: 2024 }, { label: '2024' }],
+      [{ mode: 'boardYear', boardId: '1', year: 2024 }, { label: 'Banca Exemplo A · 2024' }],
+      [
+        { mode: 'words', wordFilterId: id },
+        { label: 'Eco', terms: ['água'] },
+      ],
+    ];
+    for (const [filter, kept] of snapshots) {
+      const { filterSnapshot } = await ana.start('practice', { filter });
+      expect(filterSnapshot).toEqual({ ...filter, ...kept });
+    }
+    for (const empty of [{ filter: { mode: 'board', boardId: '9' } }, { source: 'favorites' }]) {
+      const start = { id: randomUUID(), type: 'practice', source: 'filter', ...empty };
+      expect(outcomeOf(await ana.send('POST', '/attempts', start))).toBe('422 no_questions');
+    }
+  });
+
+  test('puts new questions first, shuffled, then the least recently answered', async () => {
+    const { ana } = await startApi(kind);
+    for (const id of ['7', '3', '9', '7']) {
+      setClock(Date.now() + 1000);
+      await ana.answer(await ana.start('practice'), id, 'B');
+    }
+    const order = async () =>
+      idsOf(await ana.getAll(`/attempts/${(await ana.start('practice')).id}`));
+    const [one, other] = [await order(), await order()];
+    expect(one.slice(42)).toEqual(['3', '9', '7']);
+    expect(one).not.toEqual(other);
+    expect(one.toSorted()).toEqual(other.toSorted());
+  });
+
+  test('takes one answer to a question, from its own options', async () => {
+    const { ana } = await startApi(kind);
+    const practice = await ana.start('practice', BOARD_A);
+    const verdict = { chosenLetter: 'A', isCorrect: false, correctLetter: 'B' };
+    expect((await ana.answer(practice, '1', 'A')).body).toEqual(verdict);
+    expect((await ana.answer(practice, '1', 'A')).body).toEqual(verdict);
+    const refused = [
+      ['1', 'B', '409 answer_final'],
+      ['41', 'B', '422 invalid questionId'],
+      ['999', 'B', '422 invalid questionId'],
+      ['2', 'F', '422 invalid chosenLetter'],
+      ['2', null, '422 invalid chosenLetter'],
+    ];
+    for (const [id, letter, outcome] of refused) {
+      expect(outcomeOf(await ana.answer(practice, id, letter))).toBe(outcome);
+    }
+    expect(await ana.get(`/attempts/${practice.id}/answers`)).toEqual([
+      { questionId: '1', chosenLetter: 'A', isCorrect: false, answeredAt: expect.any(String) },
+    ]);
+  });
+
+  test('is scored out of its answers, and is listed only with one', async () => {
+    const { ana } = await startApi(kind);
+    await ana.finish(await ana.start('practice'));
+    const practice = await ana.start('practice');
+    const [, second, , fourth] = idsOf(practice.items);
+    await ana.answer(practice, fourth, 'B');
+    await ana.answer(practice, second, 'C');
+    const graded = await ana.get(`/attempts/${practice.id}?verdict=graded`);
+    expect(graded.items.map(({ position }) => position)).toEqual([2, 4]);
+
+    const finished = await ana.finish(practice);
+    expect(finished).toMatchObject({ status: 'finished', size: 2, total: 2, correct: 1, blank: 0 });
+    expect(idsOf(finished.items)).toEqual([second, fourth]);
+    expect(await ana.finish(practice)).toEqual(finished);
+    expect(idsOf(await ana.getAll('/attempts'))).toEqual([practice.id]);
+
+    expect(outcomeOf(await ana.answer(practice, second, 'C'))).toBe('200');
+    const skipped = practice.items[0].question.id;
+    expect(outcomeOf(await ana.answer(practice, skipped, 'B'))).toBe('409 attempt_finished');
+  });
+
+  test('keeps the key that graded an answer after the key is corrected', async () => {
+    const { ana, type } = await startApi(kind);
+    const practice = await ana.start('practice');
+    await ana.answer(practice, '1', 'B');
+    type(`update questions set correct_letter = 'D'`);
+    expect((await ana.answer(practice, '2', 'B')).body.isCorrect).toBe(false);
+    expect((await ana.get(`/attempts/${practice.id}?verdict=correct`)).items).toMatchObject([
+      { question: { id: '1' }, correctLetter: 'B', isCorrect: true },
+    ]);
+  });
+});

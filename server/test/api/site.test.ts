@@ -1,0 +1,84 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { expect, test } from 'vitest';
+
+import { startApi } from '../support/api';
+import { outcomeOf } from '../support/client';
+import { temporaryFolder } from '../support/databases';
+
+async function siteWith(files) {
+  const root = temporaryFolder();
+  for (const [name, text] of Object.entries(files)) {
+    mkdirSync(path.dirname(path.join(root, name)), { recursive: true });
+    writeFileSync(path.join(root, name), text);
+  }
+  const api = await startApi('sqlite', { webAppFolder: path.join(root, 'dist') });
+  return (url, headers) => api.stranger.send('GET', url, undefined, { headers });
+}
+
+const BUILD = {
+  'dist/index.html': 'page',
+  'dist/_expo/main-1a.js': 'script',
+  'dist/_expo/main-1a.js.br': 'smaller script',
+  'secret.txt': 'secret',
+};
+
+test('every screen gets the page, which is never cached for good', async () => {
+  const get = await siteWith(BUILD);
+  expect(await get('/')).toMatchObject({ status: 302, headers: { location: '/app/' } });
+  for (const url of ['/app/', '/app/attempts/12?page=2']) {
+    expect(await get(url)).toMatchObject({
+      text: 'page',
+      headers: { 'cache-control': 'public, max-age=0' },
+    });
+  }
+});
+
+test('hashed files are served compressed and cached for good', async () => {
+  const get = await siteWith(BUILD);
+  expect((await get('/app/_expo/main-1a.js')).text).toBe('script');
+  expect(await get('/app/_expo/main-1a.js', { 'accept-encoding': 'gzip, br' })).toMatchObject({
+    text: 'smaller script',
+    headers: { 'content-encoding': 'br', 'cache-control': 'public, max-age=31536000, immutable' },
+  });
+  expect(outcomeOf(await get('/app/_expo/main-old.js'))).toBe('404 not_found');
+});
+
+test('no path reaches a file outside the build', async () => {
+  const get = await siteWith(BUILD);
+  for (const url of ['/app/..%2Fsecret.txt', '/app/_expo/..%2F..%2Fsecret.txt', '/app/a%00.js']) {
+    expect([400, 404], url).toContain((await get(url)).status);
+  }
+});
+
+test('the API works without a web build', async () => {
+  const get = await siteWith({});
+  expect((await get('/health')).status).toBe(200);
+  expect((await get('/app/')).body.error.message).toContain('npm start');
+});
+
+test('every reply has the security headers', async () => {
+  const get = await siteWith(BUILD);
+  for (const url of ['/app/', '/config', '/account', '/nowhere']) {
+    const { headers } = await get(url);
+    expect(headers).toMatchObject({
+      'referrer-policy': 'no-referrer',
+      'x-content-type-options': 'nosniff',
+      'content-security-policy': expect.stringMatching(/^default-src 'self';/),
+    });
+    expect(headers['content-security-policy']).not.toMatch(/upgrade-insecure|script-src/);
+  }
+});
+
+test('an app on another origin may use every method, and large replies are compressed', async () => {
+  const { stranger, ana } = await startApi('sqlite');
+  const asking = { origin: 'http://localhost:8081', 'access-control-request-method': 'PUT' };
+  const preflight = await stranger.send('OPTIONS', '/favorites/1', undefined, { headers: asking });
+  expect(preflight.headers['access-control-allow-methods']).toBe('GET, POST, PUT, DELETE');
+  const headers = { 'accept-encoding': 'gzip' };
+  expect((await ana.send('GET', '/questions', undefined, { headers })).headers).toMatchObject({
+    'content-encoding': 'gzip',
+    'cache-control': 'no-store',
+  });
+});

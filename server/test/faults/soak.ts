@@ -1,0 +1,48 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import fc from 'fast-check';
+import { expect } from 'vitest';
+
+import { stepArbitrary } from '../support/candidate';
+import { factsOnServer } from '../support/model';
+
+export const SOAK = Boolean(process.env.SOAK);
+
+export const randomSteps = (seed, count) => fc.sample(stepArbitrary, { seed, numRuns: count });
+
+/** Sends a request until the server answers it, as the app's queue does. */
+export function retrying(transport) {
+  return async (request) => {
+    for (let tries = 0; tries < 3000; tries += 1) {
+      const reply = await transport(request).catch(() => undefined);
+      if (reply && reply.status !== 503) return reply;
+      await sleep(tries < 3 ? 0 : 10);
+    }
+    throw new Error(`No answer to ${request.method} ${request.url}`);
+  };
+}
+
+/** Holds what candidates did against what the server has, and keeps the figures. */
+export class Ledger {
+  writes = 0;
+  lost = [];
+  doubled = [];
+
+  async audit(candidate, client = candidate.client) {
+    const held = await factsOnServer(client);
+    for (const fact of candidate.model.facts()) {
+      if (held.includes(fact)) held.splice(held.indexOf(fact), 1);
+      else this.lost.push(fact);
+    }
+    this.doubled.push(...held);
+    this.writes += candidate.writes;
+  }
+
+  close(faults) {
+    const { writes, lost, doubled } = this;
+    if (SOAK)
+      console.log(`${faults}: ${writes} writes, ${lost.length} lost, ${doubled.length} doubled`);
+    expect({ lost, doubled }).toEqual({ lost: [], doubled: [] });
+    expect(writes).toBeGreaterThan(SOAK ? 10_000 : 100);
+  }
+}

@@ -1,0 +1,4 @@
+import { serve } from '../../src/server';
+import { readSettings } from '../../src/settings';
+
+await serve(readSettings());

@@ -81,6 +81,8 @@ async function checkInstall(label, source) {
     cwd: folder,
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', DATA_DIR: 'data', DATABASE_URL: '' },
     stdio: ['ignore', 'pipe', 'inherit'],
+    // npx passes no signal through its shell, so the whole group is stopped.
+    detached: true,
   });
   const stopped = once(server, 'exit');
   try {
@@ -88,7 +90,7 @@ async function checkInstall(label, source) {
     await checkPractice(address);
     await checkWebApp(address);
   } finally {
-    server.kill();
+    if (server.exitCode === null) process.kill(-server.pid);
     await stopped;
   }
   console.log(`Installed from ${label}, it serves the web app and grades a practice.`);

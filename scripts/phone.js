@@ -21,7 +21,8 @@ const api = spawn(process.execPath, ['server/dist/cli.js', 'serve'], {
   env: { HOST: '0.0.0.0', ...process.env },
   stdio: ['ignore', 'inherit', 'inherit'],
 });
-const expo = start('npx expo start', { cwd: 'app', env: { EXPO_PUBLIC_API_URL: apiUrl } });
+// With `exec` and without npx, no shell stands between a signal and Expo.
+const expo = start('exec expo start', { cwd: 'app', env: { EXPO_PUBLIC_API_URL: apiUrl } });
 
 function stopBoth(status) {
   process.exitCode ||= Number(status) || 0;

@@ -28,16 +28,7 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
-/** Gives a function from a stored time to its `YYYY-MM-DD` in the zone. */
-export function calendarOf(timeZone: string): (time: string) => string {
-  const format = dateFormats.memo(timeZone);
-  // Formatting is slow, and every zone's midnight falls on a quarter of an hour.
-  const dates = new Map<number, string>();
-  return (time) => {
-    const instant = Date.parse(time);
-    const quarter = Math.floor(instant / (15 * MINUTE_MS));
-    const date = dates.get(quarter) ?? format.format(instant);
-    dates.set(quarter, date);
-    return date;
-  };
+/** A stored time's `YYYY-MM-DD` in the zone. */
+export function dateIn(timeZone: string, time: string): string {
+  return dateFormats.memo(timeZone).format(Date.parse(time));
 }

@@ -47,7 +47,8 @@ function smallest<Item>(items: Item[], sizeOf: (item: Item) => number): Item | u
  * words, and each word lists its documents. Documents are only ever added, each in the next slot.
  */
 export class WordIndex {
-  readonly #texts: string[] = [];
+  /** As UTF-8, half the size of a string that has been through Unicode normalisation. */
+  readonly #texts: Buffer[] = [];
   readonly #words = new Map<string, Word>();
   readonly #wordsByTrigram = new Map<string, Word[]>();
 
@@ -58,7 +59,7 @@ export class WordIndex {
   /** Gives the document's slot. */
   add(fields: string[]): number {
     const text = searchableText(fields);
-    const slot = this.#texts.push(text) - 1;
+    const slot = this.#texts.push(Buffer.from(text)) - 1;
     for (const spelling of text.match(WORDS) ?? []) {
       const { slots } = this.#words.get(spelling) ?? this.#addWord(spelling);
       if (slots.at(-1) !== slot) slots.push(slot);
@@ -104,7 +105,9 @@ export class WordIndex {
       (lists) => lists.reduce((sum, { length }) => sum + length, 0),
     );
     const isOneWord = pieces[0]?.trim() === term;
-    const holds = (text = '') => (anchored ? startsAWord(text, term) : text.includes(term));
+    const bytes = Buffer.from(term);
+    const holds = (text?: Buffer) =>
+      text?.includes(bytes) && (!anchored || startsAWord(text.toString(), term));
 
     for (const slots of rarest ?? [[...this.#texts.keys()]]) {
       for (const slot of slots) {

@@ -1,11 +1,17 @@
 import { accuracyOf, REPORT_DAYS, type Report, type Summary, type Tally } from '@exams/core';
+import { sql } from 'kysely';
 
 import type { Caller } from '../accounts/sessions';
 import type { Bank, BankQuestion } from '../bank/bank';
 import type { Db } from '../db/schema';
 import { listedQuestions } from '../lists/lists';
 import { alphabetically } from '../sorting';
-import { ago, calendarOf, DAY_MS, now } from '../time';
+import { ago, dateIn, DAY_MS, now } from '../time';
+
+// Every zone's midnight falls on a quarter of an hour, so a busy month comes back as a few
+// thousand rows, each within one day.
+const QUARTER_HOUR = sql`substr(answered_at, 1, 13), cast(substr(answered_at, 15, 2) as integer) / 15`;
+const QUESTION_IDS = sql<string>`string_agg(cast(question_id as text), ',')`;
 
 type Counts = Omit<Tally, 'accuracy'>;
 
@@ -52,8 +58,7 @@ async function tallyAreas(db: Db, caller: Caller, questions: BankQuestion[]) {
 }
 
 async function tallyDays(db: Db, caller: Caller, questions: BankQuestion[], timeZone: string) {
-  const dateOf = calendarOf(timeZone);
-  const today = Date.parse(dateOf(now()));
+  const today = Date.parse(dateIn(timeZone, now()));
   const days = Array.from({ length: REPORT_DAYS }, (_, index) => {
     const day = new Date(today - (REPORT_DAYS - 1 - index) * DAY_MS);
     return { date: day.toISOString().slice(0, 10), answered: 0, correct: 0 };
@@ -61,16 +66,18 @@ async function tallyDays(db: Db, caller: Caller, questions: BankQuestion[], time
   const daysByDate = new Map(days.map((day) => [day.date, day]));
   const ids = new Set(questions.map(({ id }) => id));
 
-  const answers = await ownAnswers(db, caller)
-    .select(['question_id', 'is_correct', 'answered_at'])
+  const batches = await ownAnswers(db, caller)
+    .select(({ fn }) => ['is_correct', fn.min('answered_at').as('time'), QUESTION_IDS.as('ids')])
     // The spare day covers a change of the clocks.
     .where('answered_at', '>=', ago((REPORT_DAYS + 1) * DAY_MS))
+    .groupBy([QUARTER_HOUR, 'is_correct'])
     .execute();
-  for (const answer of answers) {
-    const day = ids.has(answer.question_id) && daysByDate.get(dateOf(answer.answered_at));
+  for (const batch of batches) {
+    const day = daysByDate.get(dateIn(timeZone, batch.time));
     if (!day) continue;
-    day.answered += 1;
-    day.correct += answer.is_correct;
+    const answered = batch.ids.split(',').filter((id) => ids.has(Number(id))).length;
+    day.answered += answered;
+    day.correct += answered * batch.is_correct;
   }
   return days.map(withAccuracy);
 }

@@ -3,7 +3,7 @@ import { BOARD_REQUESTS_PER_DAY, HOME_TIME_ZONE, MESSAGES_PER_DAY } from '@exams
 import type { Caller } from '../accounts/sessions';
 import type { Db } from '../db/schema';
 import { Refusal } from '../refusal';
-import { calendarOf, now } from '../time';
+import { dateIn, now } from '../time';
 
 const DAILY_LIMITS = {
   board_requests: {
@@ -20,8 +20,7 @@ export async function checkDailyLimit(
   table: keyof typeof DAILY_LIMITS,
 ): Promise<void> {
   const { max, code, of } = DAILY_LIMITS[table];
-  const dateOf = calendarOf(HOME_TIME_ZONE);
-  const today = dateOf(now());
+  const today = dateIn(HOME_TIME_ZONE, now());
   const latest = await transaction
     .selectFrom(table)
     .select('created_at')
@@ -29,7 +28,7 @@ export async function checkDailyLimit(
     .orderBy('created_at', 'desc')
     .limit(max)
     .execute();
-  if (latest.filter((row) => dateOf(row.created_at) === today).length >= max) {
+  if (latest.filter((row) => dateIn(HOME_TIME_ZONE, row.created_at) === today).length >= max) {
     throw new Refusal(code, `You can send ${max} ${of} a day. Try again tomorrow`);
   }
 }

@@ -81,10 +81,14 @@ onEachDatabase('a database from a later release', (kind) => {
   });
 });
 
-// No kill of a process can show this setting at work; only a power cut would.
-test('SQLite syncs each commit to the disk', async ({ onTestFinished }) => {
+// Only a power cut would show the first at work, and only a stopwatch the second.
+test('SQLite syncs each commit, and never stops the server to wait for a lock', async ({
+  onTestFinished,
+}) => {
   const db = connect((await emptyLocation('sqlite')).location, { serving: true });
   onTestFinished(() => db.destroy());
-  const { rows } = await sql`select * from pragma_synchronous, pragma_journal_mode`.execute(db);
-  expect(rows).toEqual([{ synchronous: 2, journal_mode: 'wal' }]);
+  const pragmas = sql`select * from pragma_synchronous, pragma_journal_mode, pragma_busy_timeout`;
+  expect((await pragmas.execute(db)).rows).toEqual([
+    { synchronous: 2, journal_mode: 'wal', timeout: 0 },
+  ]);
 });

@@ -1,8 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
+import { fill } from '../components/Row';
 import { space, TOUCH_SIZE } from '../config/metrics';
 import { palette } from '../config/palette';
 import { typeScale } from '../config/typeface';
@@ -21,11 +25,19 @@ const ICONS = {
   Account: 'person',
 } as const;
 
+/** A browser only stacks the other tabs behind this one, where a keyboard would still reach them. */
+function HiddenUnlessCurrent({ children }: { children: ReactNode }) {
+  const { key } = useRoute();
+  const current = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  return <View style={[fill, !current && { display: 'none' }]}>{children}</View>;
+}
+
 export function MainTabs() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      screenLayout={({ children }) => <HiddenUnlessCurrent>{children}</HiddenUnlessCurrent>}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: t(`tabs.${name}`),

@@ -22,7 +22,8 @@ export function Screens() {
       ref={rootNavigation}
       linking={webAddresses}
       documentTitle={{ formatter: () => t('appName') }}
-      onReady={reopenSitting}
+      // Just after, so that the browser has a history entry for the menu to go back to.
+      onReady={() => queueMicrotask(reopenSitting)}
       onStateChange={leaveSittingIfClosed}
     >
       {/* The key drops every screen's state when the account changes. */}

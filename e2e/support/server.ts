@@ -22,10 +22,15 @@ async function printedAddress(output) {
 /** The built server on a free loopback port, over a new database that holds the samples. */
 export async function startServer() {
   const dataDir = mkdtempSync(join(tmpdir(), 'exams-e2e-'));
-  const env = { DATA_DIR: dataDir, PORT: '0', RATE_LIMIT_PER_MINUTE: '1000000' };
+  const env = {
+    DATA_DIR: dataDir,
+    PORT: '0',
+    LOG_LEVEL: 'error',
+    RATE_LIMIT_PER_MINUTE: '1000000',
+  };
   const child = spawn(process.execPath, [CLI, 'serve'], {
     env,
-    stdio: ['ignore', 'pipe', 'ignore'],
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
   const url = await printedAddress(child.stdout);
   child.stdout.resume();

@@ -55,3 +55,23 @@ export async function answer(page, letter) {
   await tap(page, 'practice-confirm');
   await expect(byId(page, 'practice-verdict')).toBeVisible();
 }
+
+/** Keeps the matching requests waiting. `release` lets them, and all later ones, through. */
+export async function hold(page, pattern) {
+  const routes = [];
+  let holding = true;
+  await page.route(pattern, (route) => (holding ? routes.push(route) : route.fallback()));
+  return {
+    routes,
+    async release() {
+      holding = false;
+      for (const route of routes) await route.fulfill({ response: await route.fetch() });
+    },
+  };
+}
+
+/** Two taps within one frame, sooner than any render or request can come between them. */
+export const doubleTap = (page, testId) =>
+  byId(page, testId).evaluate((button) => [button.click(), button.click()]);
+
+export const mockQuestion = (page, position) => byId(page, `mock-question-${position}`);

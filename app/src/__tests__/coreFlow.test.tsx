@@ -1,0 +1,118 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { SourceLine } from '../components/question/SourceLine';
+import { launchApp, newAccount, tap, user } from './support/launchApp';
+
+// Each question draws one source line, so its calls count the questions that were rendered.
+jest.mock('../components/question/SourceLine', () => ({
+  SourceLine: jest.fn(jest.requireActual('../components/question/SourceLine').SourceLine),
+}));
+
+const type = (testId, text) => fireEvent.changeText(screen.getByTestId(testId), text);
+const radio = (name) => screen.findByRole('radio', { name });
+
+// Every question of the stand-in API is keyed B.
+async function answer(letter) {
+  await tap(`option-${letter}-radio`);
+  await tap('practice-confirm');
+}
+
+async function startMock(count) {
+  await tap('menu-mock');
+  type('mock-count', count);
+  await tap('mock-start');
+  await screen.findByTestId('mock-question-1');
+}
+
+const chooseInMock = (position, letter) =>
+  user.press(
+    within(screen.getByTestId(`mock-question-${position}`)).getByTestId(`option-${letter}-radio`),
+  );
+
+test('signs up, filters, practises, stars, and clears a mistake', async () => {
+  await launchApp({ signedIn: false });
+  const { displayName, email, password } = newAccount();
+  await tap('signin-switch');
+  type('signin-name', displayName);
+  type('signin-email', email);
+  type('signin-password', password);
+  await tap('signin-submit');
+
+  await tap('menu-filter');
+  fireEvent(await screen.findByTestId('filter-mode'), 'valueChange', 'board');
+  await user.press(await radio('EXEMPLO-A'));
+  await screen.findByText('40 questions match');
+  await tap('filter-apply');
+
+  await tap('menu-practice');
+  expect(await screen.findByTestId('practice-position')).toHaveTextContent('1 / 40');
+  await tap('question-star');
+  await answer('A');
+  expect(screen.getByTestId('practice-verdict')).toHaveTextContent(/The answer is B/);
+  await tap('practice-next');
+  expect(screen.getByTestId('practice-position')).toHaveTextContent('2 / 40');
+  await tap('header-back');
+
+  await tap('menu-mistakes');
+  await tap('list-practise');
+  expect(await screen.findByTestId('practice-position')).toHaveTextContent('1 / 1');
+  expect(screen.getByTestId('question-star')).toBeChecked();
+  await answer('B');
+  await tap('header-back');
+  expect(await screen.findByText('No mistakes to redo')).toBeOnTheScreen();
+});
+
+test('sits a mock test, where choosing renders one question and blanks count as wrong', async () => {
+  const { api } = await launchApp();
+  await startMock('5');
+  await chooseInMock(1, 'B');
+
+  const rendered = () => new Set(SourceLine.mock.calls.map(([{ question }]) => question.id));
+  const { items } = await api('GET', `/attempts/${(await api('GET', '/attempts')).items[0].id}`);
+  SourceLine.mockClear();
+  await chooseInMock(2, 'C');
+  expect(rendered()).toContain(items[1].question.id);
+  expect(rendered()).not.toContain(items[0].question.id);
+
+  await tap('mock-finish');
+  expect(await screen.findByText('3 questions are blank')).toBeOnTheScreen();
+  await tap('prompt-confirm');
+  expect(await screen.findByTestId('results-score')).toHaveTextContent('1 / 5');
+  expect((await api('GET', '/mistakes')).total).toBe(4);
+});
+
+test('blocks answering while the phone is offline, and keeps the choice', async () => {
+  await launchApp();
+  await tap('menu-practice');
+  await tap('option-C-radio');
+  const [[reportNetwork]] = NetInfo.addEventListener.mock.calls;
+  const network = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('No network'));
+
+  act(() => reportNetwork({ isConnected: false }));
+  expect(screen.getByText('Internet required')).toBeOnTheScreen();
+  expect(screen.getByTestId('option-A-radio', { includeHiddenElements: true })).toBeDisabled();
+
+  network.mockRestore();
+  act(() => reportNetwork({ isConnected: true }));
+  await waitFor(() => expect(screen.queryByTestId('offline-banner')).toBeNull());
+  expect(screen.getByTestId('option-C-radio')).toBeChecked();
+});
+
+test('draws every other screen', async () => {
+  await launchApp();
+  const screens = {
+    'menu-word-filters': 'No word filters yet',
+    'menu-notices': 'Tap a notice to search for it on the web.',
+    'menu-board-request': 'No requests yet',
+    'menu-support': 'No messages yet',
+    'menu-attempts': /No attempts yet/,
+    'menu-reports': 'No answers yet',
+    'tab-account': 'Delete account',
+  };
+  for (const [entry, text] of Object.entries(screens)) {
+    await tap(entry);
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+    await tap('header-back');
+  }
+});

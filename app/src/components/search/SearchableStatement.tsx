@@ -39,6 +39,7 @@ export const SearchableStatement = memo(function SearchableStatement(props: Prop
   return (
     <SearchableText
       testID="question-statement"
+      aria-label={blocks.every(({ kind }) => kind === 'text') ? undefined : question.statement}
       accessibilityHint={t('search.statementAction')}
       style={styles.statement}
       request={requestAt()}

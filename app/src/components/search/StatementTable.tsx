@@ -28,14 +28,17 @@ interface Props {
   onTapRow: (offset: number) => void;
 }
 
-/** A grid that fills the statement's width, and scrolls sideways when it needs more. */
+/**
+ * A grid that fills the statement's width, and scrolls sideways when it needs more. It is for the
+ * eye alone: a screen reader gets the rows in the statement's label.
+ */
 export function StatementTable({ rows, onTapRow }: Props) {
   const { fontScale } = useWindowDimensions();
   const widths = countColumnLetters(rows).map(
     (letters) => letters * LETTER_WIDTH * fontScale + 2 * space.sm,
   );
   return (
-    <ScrollView horizontal style={styles.frame} contentContainerStyle={styles.grid}>
+    <ScrollView aria-hidden horizontal style={styles.frame} contentContainerStyle={styles.grid}>
       {rows.map(({ cells, offset }, rowIndex) => (
         <View key={offset} style={[styles.row, rowIndex === 0 ? styles.heading : styles.ruled]}>
           {widths.map((width, column) => (

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { useAccount } from '../stores/account';
 import { rootNavigation } from './rootNavigation';
-import { RootStack } from './RootStack';
+import { ScreenPile } from './ScreenPile';
 import { leaveSittingIfClosed, reopenSitting } from './sittingRoute';
 import { webAddresses } from './webAddresses';
 
@@ -27,7 +27,7 @@ export function Screens() {
       onStateChange={leaveSittingIfClosed}
     >
       {/* The key drops every screen's state when the account changes. */}
-      <RootStack key={accountId} signedIn={accountId !== undefined} />
+      <ScreenPile key={accountId} signedIn={accountId !== undefined} />
     </NavigationContainer>
   );
 }

@@ -34,7 +34,7 @@ function CoveredUnlessFocused({ children }: { children: ReactNode }) {
   return <Coverable covered={!useIsFocused()}>{children}</Coverable>;
 }
 
-export function RootStack({ signedIn }: { signedIn: boolean }) {
+export function ScreenPile({ signedIn }: { signedIn: boolean }) {
   useConfigUpkeep();
   return (
     <Stack.Navigator
